@@ -1,0 +1,68 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
+
+function forbidImports(...patterns) {
+  return { "no-restricted-imports": ["error", { patterns }] };
+}
+
+export default defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "**/expo-env.d.ts", "apps/mobile/{ios,android}", "data"]),
+  {
+    files: ["apps/mobile/**"],
+    extends: [expo],
+    rules: { "import/no-unresolved": "off", "import/namespace": "off" },
+  },
+  { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.recommended] },
+  { rules: { eqeqeq: ["error", "always", { null: "ignore" }], "prefer-const": "error" } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["packages/core/src/**"],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports({ regex: "^(?!\\.|zod$|luxon$)", message: "Core is pure: no I/O and no framework." }),
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Take now as an argument." },
+      ],
+    },
+  },
+  {
+    files: ["apps/server/src/features/**"],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports({ group: ["pg", "better-sqlite3"], message: "Only db/ knows which engine runs." }),
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Use the injected clock." },
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: [...TESTS, "**/tokens.ts"],
+    rules: {
+      ...forbidImports({
+        group: ["@step-league/server", "**/server/**", "**/test/**"],
+        message: "Not for the app.",
+      }),
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Literal[value=/#[0-9a-fA-F]{6}\\b|rgba?\\(/]", message: "Colours live in the tokens." },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    rules: { "@typescript-eslint/no-explicit-any": "off", "@typescript-eslint/no-require-imports": "off" },
+  },
+]);

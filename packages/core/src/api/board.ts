@@ -1,0 +1,81 @@
+import { z } from "zod";
+import { leagueSchema } from "./league";
+import { stepSourceSchema } from "./steps";
+
+// A Board holds nothing about its reader, so all members share one cached answer.
+// Optional fields are the private ones: public answers leave them out.
+
+export const verdictSchema = z.enum(["met", "pass", "missed"]);
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export const rankReasonSchema = z.enum([
+  "stillIn",
+  "laterDayOut",
+  "lastDaySteps",
+  "totalSteps",
+  "earlierJoin",
+]);
+export type RankReason = z.infer<typeof rankReasonSchema>;
+
+export const daySchema = z.object({
+  dayIndex: z.number(),
+  date: z.string(),
+  goal: z.number(),
+  closesAt: z.string(),
+  /** The close was moved later because the server had been down. */
+  held: z.boolean(),
+  closed: z.boolean(),
+  survivors: z.number().nullable(),
+  eliminatedUnitIds: z.array(z.string()),
+});
+export type Day = z.infer<typeof daySchema>;
+
+/** GET /leagues/:id/days */
+export const daysSchema = z.object({ days: z.array(daySchema) });
+
+export const boardMemberSchema = z.object({
+  /** The membership's id. */
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  steps: z.number(),
+  source: stepSourceSchema.nullable(),
+  passesLeft: z.number(),
+  /** Left the running league or deleted their account. */
+  left: z.boolean(),
+  userId: z.string().nullable().optional(),
+  /** The player's last sync for any date; null if their phone never has. */
+  syncedAt: z.string().nullable().optional(),
+});
+export type BoardMember = z.infer<typeof boardMemberSchema>;
+
+export const boardUnitSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  size: z.number(),
+  status: z.enum(["in", "out"]),
+  outOnDay: z.number().nullable(),
+  rank: z.number(),
+  /** What puts this unit above the next in rank; null for the last. */
+  aheadBy: rankReasonSchema.nullable(),
+  totalSteps: z.number(),
+  steps: z.number(),
+  section: z.enum(["safe", "walking", "out"]),
+  /** The shown day's result if no more steps arrive for any open day; null when nothing is at stake. */
+  outlook: verdictSchema.nullable(),
+  members: z.array(boardMemberSchema),
+});
+export type BoardUnit = z.infer<typeof boardUnitSchema>;
+
+/** GET /leagues/:id/board. Units come in display order. */
+export const boardSchema = z.object({
+  league: leagueSchema,
+  day: daySchema,
+  openDays: z.array(z.number()),
+  units: z.array(boardUnitSchema),
+});
+export type Board = z.infer<typeof boardSchema>;
+
+/** GET /live/:code, which also takes ?day=N. */
+export const liveSchema = z.object({ board: boardSchema, days: z.array(daySchema) });
+export type Live = z.infer<typeof liveSchema>;

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { verdictSchema } from "./board";
+import { leagueSchema } from "./league";
+
+/** An open day as one player sees it. Home, syncing and warnings all read these. */
+export const myDaySchema = z.object({
+  dayIndex: z.number(),
+  date: z.string(),
+  /** The goal for one player. */
+  goal: z.number(),
+  closesAt: z.string(),
+  steps: z.number(),
+  unitSteps: z.number(),
+  outlook: verdictSchema.nullable(),
+  /** When the player's phone last sent this date. */
+  syncedAt: z.string().nullable(),
+});
+export type MyDay = z.infer<typeof myDaySchema>;
+
+export const myLeagueSchema = z.object({
+  league: leagueSchema,
+  playerCount: z.number(),
+  playersIn: z.number(),
+  /** The day that the Board opens on for this user. */
+  dayIndex: z.number(),
+  /** Null for a host who doesn't play. */
+  me: z
+    .object({
+      membershipId: z.string(),
+      unitId: z.string(),
+      unitName: z.string(),
+      unitSize: z.number(),
+      status: z.enum(["in", "out"]),
+      outOnDay: z.number().nullable(),
+      rank: z.number(),
+      passesLeft: z.number(),
+      openDays: z.array(myDaySchema),
+      /** The days still to open, so that warnings can be scheduled ahead. */
+      comingDays: z.array(myDaySchema.pick({ dayIndex: true, date: true, goal: true, closesAt: true })),
+    })
+    .nullable(),
+});
+export type MyLeague = z.infer<typeof myLeagueSchema>;
+
+/**
+ * GET /leagues. POST /leagues/:id/rematch answers with the new lobby's League, which the
+ * finished league's players then find under `rematches` until they join it or it starts.
+ */
+export const homeSchema = z.object({
+  leagues: z.array(myLeagueSchema),
+  rematches: z.array(z.object({ code: z.string(), name: z.string(), formerLeagueId: z.string() })),
+});
+export type Home = z.infer<typeof homeSchema>;

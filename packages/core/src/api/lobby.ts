@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { idField, typedNumber } from "./fields";
+import { unitNameField } from "./league";
+
+// The host's tools, all for the lobby only. Those with no answer named here answer 204.
+//   DELETE /leagues/:id                         cancel the league
+//   DELETE /leagues/:id/units/:unitId           remove an empty unit
+//   DELETE /leagues/:id/members/:membershipId   remove a member, who then cannot rejoin
+//   DELETE /leagues/:id/removed/:removalId      allow a removed member back
+
+/** POST /leagues/:id/units and PATCH /leagues/:id/units/:unitId, which answer with the unit. */
+export const unitNamingSchema = z.object({ name: unitNameField });
+export const unitRefSchema = z.object({ id: z.string(), name: z.string() });
+
+/** PATCH /leagues/:id/members/:membershipId. The host moves anyone; a member moves themself. */
+export const memberMoveSchema = z.object({ unitId: idField("Unit") });
+
+/** POST /leagues/:id/balance fills units evenly, moving as few players as it can. */
+export const balanceSchema = z.object({ unitCount: typedNumber("Number of teams", 2, 50).optional() });
+
+/** GET /leagues/:id/lobby, for the host: the check before Start. */
+export const lobbyCheckSchema = z.object({
+  /** Why Start would be refused, as sentences. */
+  blockers: z.array(z.string()),
+  /** What the host should know first, as sentences. */
+  warnings: z.array(z.string()),
+  /** Day 1 if the host starts now. */
+  firstDate: z.string(),
+  /** Null when passes cover the whole league. */
+  earliestOutDay: z.number().nullable(),
+  removed: z.array(z.object({ id: z.string(), displayName: z.string() })),
+});
+export type LobbyCheck = z.infer<typeof lobbyCheckSchema>;

@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+/** Every refusal's code, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  INVALID_INPUT: 400,
+  WRONG_SIGN_IN_CODE: 400,
+  UNAUTHORIZED: 401,
+  PRO_REQUIRED: 402,
+  HOST_ONLY: 403,
+  REMOVED_FROM_LEAGUE: 403,
+  NOT_FOUND: 404,
+  CODE_NOT_FOUND: 404,
+  LEAGUE_FULL: 409,
+  LEAGUE_ALREADY_STARTED: 409,
+  LEAGUE_NOT_READY: 409,
+  LEAGUE_NOT_FINISHED: 409,
+  UNIT_FULL: 409,
+  UNIT_NOT_EMPTY: 409,
+  LIMIT_REACHED: 409,
+  TOO_LARGE: 413,
+  RATE_LIMITED: 429,
+  UNAVAILABLE: 503,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+});
+export type RefusalBody = z.infer<typeof refusalSchema>;

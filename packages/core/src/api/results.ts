@@ -1,0 +1,68 @@
+import { z } from "zod";
+import { verdictSchema } from "./board";
+import { stepSourceSchema } from "./steps";
+
+// Each of these is also public under /live/:code in place of /leagues/:id, less its optional fields.
+
+const resultSchema = z.enum(["pending", ...verdictSchema.options]);
+
+/** One player's steps on one day, as they counted. */
+const contributionSchema = z.object({
+  steps: z.number(),
+  source: stepSourceSchema.nullable(),
+  paidPass: z.boolean(),
+  /** The day's higher figure, when it arrived after the close. */
+  lateSteps: z.number().nullable(),
+  sourceName: z.string().nullable().optional(),
+  arrivedAt: z.string().nullable().optional(),
+});
+export type Contribution = z.infer<typeof contributionSchema>;
+
+export const unitResultSchema = z.object({
+  unitId: z.string(),
+  name: z.string(),
+  /** The day's goal times the unit's size. */
+  goal: z.number(),
+  steps: z.number(),
+  result: resultSchema,
+  members: z.array(
+    contributionSchema.extend({ id: z.string(), displayName: z.string(), photoUrl: z.string().nullable() }),
+  ),
+});
+export type UnitResult = z.infer<typeof unitResultSchema>;
+
+/** GET /leagues/:id/days/:n */
+export const dayResultsSchema = z.object({ results: z.array(unitResultSchema) });
+
+export const historyDaySchema = contributionSchema.extend({
+  dayIndex: z.number(),
+  date: z.string(),
+  /** The goal for one player. */
+  goal: z.number(),
+  unitSteps: z.number(),
+  /** The unit's result; null after it went out, when steps are shown but never rank. */
+  result: resultSchema.nullable(),
+  /** Who paid the unit's pass that day. */
+  payerName: z.string().nullable(),
+});
+export type HistoryDay = z.infer<typeof historyDaySchema>;
+
+/** GET /leagues/:id/players/:membershipId: every day that has begun. */
+export const playerHistorySchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  unitId: z.string(),
+  days: z.array(historyDaySchema),
+});
+export type PlayerHistory = z.infer<typeof playerHistorySchema>;
+
+/** GET /leagues/:id/recap, for a finished Pro league. Units come in rank order. */
+export const recapSchema = z.object({
+  totalSteps: z.number(),
+  units: z.array(
+    z.object({ id: z.string(), name: z.string(), totalSteps: z.number(), longestStreak: z.number() }),
+  ),
+  eliminationsByDay: z.array(z.object({ dayIndex: z.number(), players: z.number() })),
+});
+export type Recap = z.infer<typeof recapSchema>;

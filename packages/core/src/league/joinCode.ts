@@ -1,0 +1,20 @@
+/** No I or O, which people read as 1 and 0. */
+const LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ";
+const LENGTH = 6;
+const NEVER_ISSUED = "ZZZZZZ";
+
+/** Reads a code as people type or paste it: any case, spaces, dashes, or a whole link. */
+export function parseJoinCode(input: string): string {
+  const fromLink = /(?:^|\/)(?:join|watch|live)\/([a-z-]+)/i.exec(input)?.[1];
+  return (fromLink ?? input).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+}
+
+export function isJoinCode(code: string): boolean {
+  return code.length === LENGTH && [...code].every((letter) => LETTERS.includes(letter));
+}
+
+/** `randomBelow(n)` gives a whole number from 0 to n - 1. */
+export function drawJoinCode(randomBelow: (limit: number) => number): string {
+  const code = Array.from({ length: LENGTH }, () => LETTERS[randomBelow(LETTERS.length)]).join("");
+  return code === NEVER_ISSUED ? drawJoinCode(randomBelow) : code;
+}

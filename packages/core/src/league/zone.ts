@@ -1,0 +1,61 @@
+import { DateTime, IANAZone } from "luxon";
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+/** Kiritimati, at UTC+14, is the first to see each date. */
+const EARLIEST_OFFSET_MS = 14 * HOUR_MS;
+
+export function isKnownZone(zone: string): boolean {
+  // Newer engines also take offsets such as "+05:00", which follow no place's clock changes.
+  return /^[a-z]/i.test(zone) && IANAZone.isValidZone(zone);
+}
+
+export function addDays(date: string, days: number): string {
+  return utcDate(Date.parse(date) + days * DAY_MS);
+}
+
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** The calendar date that a zone's wall clock shows at an instant. */
+export function dateIn(zone: string, instant: number): string {
+  // Offsets are whole quarter hours, so the date cannot change within one.
+  const quarterHour = Math.floor(instant / (HOUR_MS / 4)) * (HOUR_MS / 4);
+  return utcDate(
+    remembered(
+      `${zone} ${quarterHour}`,
+      () => quarterHour + IANAZone.create(zone).offset(quarterHour) * 60_000,
+    ),
+  );
+}
+
+/** The instant at which a zone's wall clock shows this hour of this date. */
+export function wallClock(zone: string, date: string, hour: number): number {
+  return remembered(`${zone} ${date} ${hour}`, () =>
+    DateTime.fromISO(`${date}T${String(hour).padStart(2, "0")}:00`, { zone }).toMillis(),
+  );
+}
+
+/** The latest date that has begun anywhere on earth. */
+export function latestDateOnEarth(now: number): string {
+  return utcDate(now + EARLIEST_OFFSET_MS);
+}
+
+function utcDate(instant: number): string {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+// A zone look-up costs tens of microseconds, and every Board read and upload needs a few.
+const MAX_REMEMBERED = 20_000;
+const lookups = new Map<string, number>();
+
+function remembered(key: string, compute: () => number): number {
+  let value = lookups.get(key);
+  if (value === undefined) {
+    if (lookups.size >= MAX_REMEMBERED) lookups.clear();
+    value = compute();
+    lookups.set(key, value);
+  }
+  return value;
+}
