@@ -1,0 +1,19 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { build } from "esbuild";
+import { ROOT } from "../lib/tools";
+
+/** Core is bundled in; the root package's dependencies are installed beside the result. */
+export async function buildServer(outDir: string): Promise<void> {
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
+  await build({
+    entryPoints: [join(ROOT, "apps/server/src/cli.ts")],
+    outdir: outDir,
+    bundle: true,
+    splitting: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    external: Object.keys(dependencies),
+  });
+}
