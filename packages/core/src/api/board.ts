@@ -59,6 +59,8 @@ export const boardUnitSchema = z.object({
   /** What puts this unit above the next in rank; null for the last. */
   aheadBy: rankReasonSchema.nullable(),
   totalSteps: z.number(),
+  /** The steps of the last closed day that the unit played: for one that is out, how far it got. */
+  lastDaySteps: z.number(),
   steps: z.number(),
   section: z.enum(["safe", "walking", "out"]),
   /** The shown day's result if no more steps arrive for any open day; null when nothing is at stake. */
