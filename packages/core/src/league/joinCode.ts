@@ -5,7 +5,7 @@ const NEVER_ISSUED = "ZZZZZZ";
 
 /** Reads a code as people type or paste it: any case, spaces, dashes, or a whole link. */
 export function parseJoinCode(input: string): string {
-  const fromLink = /(?:^|\/)(?:join|watch|live)\/([a-z-]+)/i.exec(input)?.[1];
+  const fromLink = /(?:^|\/)(?:join|watch|live)\/([a-z-]{6,})/i.exec(input)?.[1];
   return (fromLink ?? input).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
 }
 

@@ -1,0 +1,29 @@
+import { expect, test } from "vitest";
+import { needsPro, passesGainedWithPro, tierOf, withinFreeTier } from "./tiers";
+
+test("the tiers' limits", () => {
+  expect(tierOf(false)).toEqual({ playerCap: 20, passesPerPlayer: 1 });
+  expect(tierOf(true)).toEqual({ playerCap: 100, passesPerPlayer: 3 });
+});
+
+test.each([
+  [{ mode: "solo" }, false],
+  [{ mode: "duo", playerCap: 20, passesPerPlayer: 1 }, false],
+  [{ mode: "team" }, true],
+  [{ mode: "solo", playerCap: 21 }, true],
+  [{ mode: "solo", passesPerPlayer: 2 }, true],
+])("%j needs Pro: %s", (settings, needed) => {
+  expect(needsPro(settings)).toBe(needed);
+});
+
+test("a lapse lowers a lobby's limits and raises none", () => {
+  expect(withinFreeTier({ playerCap: 100, passesPerPlayer: 3 })).toEqual({
+    playerCap: 20,
+    passesPerPlayer: 1,
+  });
+  expect(withinFreeTier({ playerCap: 8, passesPerPlayer: 0 })).toEqual({ playerCap: 8, passesPerPlayer: 0 });
+});
+
+test("Pro in mid-league adds two passes, unless the host had set none", () => {
+  expect([0, 1].map(passesGainedWithPro)).toEqual([0, 2]);
+});
