@@ -17,3 +17,7 @@ export * from "./league/season";
 export * from "./league/settings";
 export * from "./league/tiers";
 export * from "./league/zone";
+export * from "./api/plan";
+export * from "./plan/moveWalk";
+export * from "./plan/planWalks";
+export * from "./plan/slots";

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { WALK_RULES } from "../plan/slots";
+import { idField, textField, wholeNumber } from "./fields";
+
+/** Walks already taken stay when the day is planned again, and this many of the shortest fill a day. */
+const MAX_WALKS_IN_A_DAY = 22;
+
+export const walkSlotSchema = z.object({
+  id: idField("Walk"),
+  start: z.iso.datetime({ error: "Start must be an instant such as 2027-03-14T09:05:00Z." }),
+  minutes: wholeNumber("Minutes", WALK_RULES.minutes.min, WALK_RULES.minutes.max),
+  calendarEventId: textField("Calendar event id", 1, 500).nullable().default(null),
+  notificationId: textField("Notification id", 1, 500).nullable().default(null),
+});
+export type WalkSlot = z.infer<typeof walkSlotSchema>;
+
+/** PUT /plans/:date, which answers with the plan. Meetings are never sent. */
+export const planChangeSchema = z.object({
+  walks: z
+    .array(walkSlotSchema, { error: "Walks must be a list." })
+    .max(MAX_WALKS_IN_A_DAY, `Walks must be ${MAX_WALKS_IN_A_DAY} or fewer.`)
+    .refine(
+      (walks) => new Set(walks.map(({ id }) => id)).size === walks.length,
+      "Walks must each have their own id.",
+    ),
+});
+
+export const walkPlanSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  date: z.string(),
+  walks: z.array(walkSlotSchema),
+});
+export type WalkPlan = z.infer<typeof walkPlanSchema>;
+
+/** GET /plans/:date */
+export const storedPlanSchema = z.object({ plan: walkPlanSchema.nullable() });
