@@ -21,3 +21,7 @@ export * from "./api/plan";
 export * from "./plan/moveWalk";
 export * from "./plan/planWalks";
 export * from "./plan/slots";
+export * from "./steps/dailySteps";
+export * from "./steps/dayWindows";
+export * from "./steps/phoneClock";
+export * from "./steps/warnings";

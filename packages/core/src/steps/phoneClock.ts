@@ -1,0 +1,22 @@
+import { DateTime } from "luxon";
+
+// These run on phones. Hermes rejects some valid zone names; the engine's own zone then stands in.
+
+const HOUR_MS = 3_600_000;
+
+function onPhone(zone: string, instant: number): DateTime {
+  const time = DateTime.fromMillis(instant, { zone });
+  return time.isValid ? time : DateTime.fromMillis(instant);
+}
+
+export function phoneDate(zone: string, instant: number): string {
+  return onPhone(zone, instant).toISODate() ?? "";
+}
+
+/** The first instant at which the phone's clock shows this hour of this date. */
+export function phoneHour(zone: string, date: string, hour: number): number {
+  const time = DateTime.fromISO(date, { zone: onPhone(zone, Date.parse(date)).zone }).set({ hour });
+  // Where clocks go back at 01:00, as in Havana, midnight comes twice.
+  const hourBefore = time.minus(HOUR_MS);
+  return (hourBefore.hour === time.hour ? hourBefore : time).toMillis();
+}

@@ -1,0 +1,110 @@
+import type { Verdict } from "../api/board";
+import type { MyDay, MyLeague } from "../api/home";
+import { goalOn, stepsShort } from "../league/goals";
+import { addDays } from "../league/zone";
+import { phoneHour } from "./phoneClock";
+
+/** One league's day that could still go wrong. */
+export interface Risk {
+  league: string;
+  date: string;
+  /** Steps that the unit lacks; 0 when only the day's last steps may be unsent. */
+  short: number;
+  /** What the day brings if nothing more arrives; null for a day that hasn't opened. */
+  outlook: Verdict | null;
+  /** Null while the league is a lobby, which its host may start at any time. */
+  closesAt: number | null;
+}
+
+export interface Warning {
+  kind: "eveningWarning" | "closeWarning";
+  at: number;
+  /** The largest shortfall first. */
+  risks: [Risk, ...Risk[]];
+}
+
+export interface WarningInput {
+  leagues: readonly MyLeague[];
+  zone: string;
+  /** The phone's own count for a date, delivered or not. */
+  walkedOn(date: string): number;
+  /** The server has the date's count as it stood after the date ended. */
+  isComplete(date: string): boolean;
+}
+
+const HOUR_MS = 3_600_000;
+const EVENING_HOUR = 19;
+const LAST_WAKING_HOUR = 21;
+const FIRST_WAKING_HOUR = 8;
+const MORNING_HOUR = 9;
+/** A warning leaves at least this long to act on it. */
+const NOTICE_MS = HOUR_MS;
+
+interface Slot {
+  kind: Warning["kind"];
+  /** Slots of one name share a message, sent at the earliest of their times. */
+  name: string;
+  at: number;
+  risk: Risk;
+}
+
+/** The warnings that are due if the phone never syncs again, soonest first. Some may be past. */
+export function planWarnings(input: WarningInput): Warning[] {
+  const slots = input.leagues.flatMap((entry) => slotsOf(entry, input));
+  const warnings = new Map<string, Warning>();
+  for (const { kind, name, at, risk } of slots.sort((a, b) => b.risk.short - a.risk.short)) {
+    const shared = warnings.get(name);
+    warnings.set(name, {
+      kind,
+      at: Math.min(at, shared?.at ?? at),
+      risks: shared ? [...shared.risks, risk] : [risk],
+    });
+  }
+  return [...warnings.values()].sort((a, b) => a.at - b.at);
+}
+
+function slotsOf({ league, me }: MyLeague, input: WarningInput): Slot[] {
+  if (me?.status !== "in" || league.state === "finished") return [];
+  if (league.state === "lobby") {
+    const date = league.startDate;
+    const short = stepsShort(input.walkedOn(date), goalOn(league, 1), 1);
+    return eveningSlot({ league: league.name, date, short, outlook: null, closesAt: null }, input.zone);
+  }
+  const unopened = me.comingDays.map((day) => ({ ...day, steps: 0, unitSteps: 0, outlook: null }));
+  return [...me.openDays, ...unopened].flatMap((day: Omit<MyDay, "syncedAt">) => {
+    const closesAt = Date.parse(day.closesAt);
+    const riskAt = (unitSteps: number): Risk => ({
+      league: league.name,
+      date: day.date,
+      short: stepsShort(unitSteps, day.goal, me.unitSize),
+      outlook: day.outlook,
+      closesAt,
+    });
+    // Undelivered steps need no more walking, but they save nobody until the server has them.
+    const undelivered = Math.max(0, input.walkedOn(day.date) - day.steps);
+    return [
+      ...eveningSlot(riskAt(day.unitSteps + undelivered), input.zone),
+      ...closeSlot(riskAt(day.unitSteps), closesAt - NOTICE_MS, input),
+    ];
+  });
+}
+
+function eveningSlot(risk: Risk, zone: string): Slot[] {
+  const at = phoneHour(zone, risk.date, EVENING_HOUR);
+  const leavesTime = risk.closesAt === null || at + NOTICE_MS < risk.closesAt;
+  return risk.short > 0 && leavesTime
+    ? [{ kind: "eveningWarning", name: `${risk.date} evening`, at, risk }]
+    : [];
+}
+
+function closeSlot(risk: Risk, latest: number, { zone, isComplete }: WarningInput): Slot[] {
+  const nextDate = addDays(risk.date, 1);
+  if (latest >= phoneHour(zone, nextDate, FIRST_WAKING_HOUR)) {
+    const at = Math.min(latest, phoneHour(zone, nextDate, MORNING_HOUR));
+    const needed = risk.short > 0 || !isComplete(risk.date);
+    return needed ? [{ kind: "closeWarning", name: `${risk.date} morning`, at, risk }] : [];
+  }
+  // A league far to the east closes while this player sleeps, so the warning comes before bed.
+  const at = Math.min(latest, phoneHour(zone, risk.date, LAST_WAKING_HOUR));
+  return risk.short > 0 ? [{ kind: "closeWarning", name: `${risk.date} night`, at, risk }] : [];
+}
