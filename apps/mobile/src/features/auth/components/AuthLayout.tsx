@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { Rise } from "@/shared/components/layout/Rise";
+import { Screen } from "@/shared/components/layout/Screen";
+import { Card } from "@/shared/components/ui/Card";
+import { Text } from "@/shared/components/ui/Text";
+import { Logo } from "./Logo";
+
+interface AuthLayoutProps {
+  title: string;
+  lead: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthLayout({ title, lead, actions, children }: AuthLayoutProps): ReactElement {
+  return (
+    <Screen title={title} header={null} width="narrow">
+      <View className="grow justify-center gap-6 py-6">
+        <Rise>
+          <View className="items-center gap-2">
+            <Logo />
+            <Text role="heading" variant="display" className="pt-3 text-center">
+              {title}
+            </Text>
+            <Text color="muted" className="text-center">
+              {lead}
+            </Text>
+          </View>
+        </Rise>
+        <Rise order={1}>
+          <Card className="gap-4">{children}</Card>
+        </Rise>
+        <Rise order={2}>
+          <View className="gap-3">{actions}</View>
+        </Rise>
+      </View>
+    </Screen>
+  );
+}

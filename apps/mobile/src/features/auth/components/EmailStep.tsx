@@ -1,0 +1,88 @@
+import { requestCodeSchema } from "@step-league/core";
+import { useState, type ReactElement } from "react";
+import { hasCode } from "@/shared/api/ApiError";
+import { Notice } from "@/shared/components/feedback/Notice";
+import { Button } from "@/shared/components/ui/Button";
+import { TextField } from "@/shared/components/ui/TextField";
+import { useForm } from "@/shared/hooks/useForm";
+import { useSession } from "@/state/session.store";
+import { requestCode } from "../api/auth.api";
+import { AuthLayout } from "./AuthLayout";
+import { WatchSheet } from "./WatchSheet";
+
+interface EmailStepProps {
+  initialEmail: string;
+  /** The visitor came by a join link. */
+  invited: boolean;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, invited, onSent }: EmailStepProps): ReactElement {
+  const expired = useSession((session) => session.endedBy === "expired");
+  const [watching, setWatching] = useState(false);
+  // Asking again too soon is refused, but the code from before still works.
+  const [alreadyMailed, setAlreadyMailed] = useState<string | null>(null);
+  const form = useForm({
+    schema: requestCodeSchema,
+    initialValues: { email: initialEmail },
+    async onSubmit({ email }) {
+      await requestCode(email).catch((error: unknown) => {
+        setAlreadyMailed(hasCode(error, "RATE_LIMITED") ? email : null);
+        throw error;
+      });
+      onSent(email);
+    },
+  });
+
+  return (
+    <AuthLayout
+      title="Step League"
+      lead="The goal climbs every day. Miss it and you're out. The last one walking wins."
+      actions={
+        <>
+          <Button
+            label="Send me a code"
+            trailingIcon="arrow-forward"
+            loading={form.submitting}
+            onPress={form.submit}
+          />
+          <Button
+            label="Watch a league"
+            icon="eye-outline"
+            variant="ghost"
+            onPress={() => setWatching(true)}
+          />
+          {watching && <WatchSheet onClose={() => setWatching(false)} />}
+        </>
+      }
+    >
+      {invited && <Notice icon="ticket" message="You're invited to a league. Sign in to join it." />}
+      {expired && <Notice message="You were signed out. Sign in again to carry on." />}
+      <TextField
+        {...form.field("email")}
+        label="E-mail"
+        hint="Sign in or sign up with a six-digit code. No password."
+        icon="mail-outline"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      {form.failure && (
+        <Notice tone="danger" message={form.failure}>
+          {alreadyMailed && (
+            <Button
+              label="I already have a code"
+              variant="secondary"
+              compact
+              onPress={() => onSent(alreadyMailed)}
+            />
+          )}
+        </Notice>
+      )}
+    </AuthLayout>
+  );
+}

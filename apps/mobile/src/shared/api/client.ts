@@ -1,0 +1,97 @@
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
+import type { ZodType } from "zod";
+import { randomId } from "@/shared/platform/randomId";
+import { endSession, onSignOut, sessionToken } from "@/state/session.store";
+import { ApiError } from "./ApiError";
+import { http, send } from "./transport";
+
+export interface CallOptions {
+  params?: Record<string, string | number | undefined>;
+  signal?: AbortSignal;
+  /** For the public routes: no token is sent. */
+  anonymous?: boolean;
+  /** False for callers that keep their own queue. */
+  retry?: boolean;
+  /** A POST gets a new key unless it is given the key of an earlier try. */
+  idempotencyKey?: string;
+}
+
+/** A schema for the answer, or null where there is none to read. */
+type Answer<T> = ZodType<T> | null;
+
+const MAX_KEPT_ANSWERS = 50;
+const keptAnswers = new Map<string, { etag: string; value: unknown }>();
+onSignOut(() => keptAnswers.clear());
+
+async function call(request: AxiosRequestConfig, options: CallOptions): Promise<AxiosResponse> {
+  const { params, signal, anonymous = false, retry = true } = options;
+  const token = anonymous ? null : await requireToken();
+  const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  try {
+    return await send({ ...request, headers, params, signal }, retry);
+  } catch (error) {
+    // A slow refusal of an old token must not end the session that replaced it.
+    if (token && error instanceof ApiError && error.status === 401 && token === (await sessionToken())) {
+      void endSession("expired");
+    }
+    throw error;
+  }
+}
+
+async function requireToken(): Promise<string> {
+  // A locked iPhone can refuse the keychain. Calling without the token would sign the player out.
+  const token = await sessionToken().catch(() => {
+    throw new ApiError({ status: 0, code: "PHONE_LOCKED", message: "Unlock your phone and try again." });
+  });
+  if (token) return token;
+  void endSession("expired");
+  throw new ApiError({ status: 401, code: "UNAUTHORIZED", message: "Sign in to continue." });
+}
+
+function read<T>(answer: Answer<T>, response: AxiosResponse): T {
+  if (!answer) return undefined as T;
+  const parsed = answer.safeParse(response.data);
+  if (parsed.success) return parsed.data;
+  const message = "The server's answer could not be read. Try again, or update the app.";
+  throw new ApiError({ status: response.status, code: "BAD_ANSWER", message });
+}
+
+/** An unchanged answer costs a 304 and comes back as the same object, so nothing renders again. */
+async function get<T>(url: string, answer: ZodType<T>, options: CallOptions = {}): Promise<T> {
+  const key = http.getUri({ url, params: options.params });
+  const kept = keptAnswers.get(key);
+  const response = await call({ url, headers: kept && { "If-None-Match": kept.etag } }, options);
+  if (kept && response.status === 304) return kept.value as T;
+
+  const value = read(answer, response);
+  const { etag } = response.headers;
+  if (typeof etag === "string") {
+    if (keptAnswers.size >= MAX_KEPT_ANSWERS) keptAnswers.clear();
+    keptAnswers.set(key, { etag, value });
+  }
+  return value;
+}
+
+function write(method: "post" | "put" | "patch") {
+  return async <T = void>(
+    url: string,
+    data: object,
+    answer: Answer<T>,
+    options: CallOptions = {},
+  ): Promise<T> => {
+    const headers = method === "post" ? { "Idempotency-Key": options.idempotencyKey ?? randomId() } : {};
+    return read(answer, await call({ method, url, data, headers }, options));
+  };
+}
+
+export const api = {
+  get,
+  post: write("post"),
+  put: write("put"),
+  patch: write("patch"),
+  delete: async <T = void>(url: string, answer: Answer<T> = null, options: CallOptions = {}): Promise<T> =>
+    read(answer, await call({ method: "delete", url }, options)),
+  /** A file's bytes, untouched: reading it as text would drop a byte order mark. */
+  download: async (url: string): Promise<Uint8Array<ArrayBuffer>> =>
+    new Uint8Array((await call({ url, responseType: "arraybuffer" }, {})).data as ArrayBuffer),
+};

@@ -1,0 +1,6 @@
+/** Everything about a league starts with `league(id)`, so one invalidation refreshes it all. */
+export const queryKeys = {
+  me: ["me"],
+  home: ["home"],
+  league: (id: string) => ["league", id] as const,
+} as const;

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ToastHost } from "../feedback/toast";
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { Rise } from "./Rise";
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of a phone; on a wide screen it is a dialog in the middle. */
+export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className="flex-1 items-center justify-end bg-black/65 md:justify-center"
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <View
+            aria-hidden
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <Rise distance={80} style={{ width: "100%", maxWidth: 520, flexShrink: 1 }}>
+            <View
+              className="shrink rounded-t-sheet border border-raised bg-card md:mb-6 md:rounded-b-sheet"
+              style={{ paddingBottom: Math.max(insets.bottom, 20) }}
+            >
+              <View className="mt-3 h-1 w-10 self-center rounded-full bg-outline md:opacity-0" />
+              <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
+                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+              </View>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-4 px-5 py-1"
+              >
+                {children}
+              </ScrollView>
+              {footer ? <View className="gap-3 px-5 pt-4">{footer}</View> : null}
+            </View>
+          </Rise>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}

@@ -1,0 +1,16 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+import { textColor, type ColorName } from "@/shared/theme/tokens";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Always decoration: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = "ink" }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={textColor(color)} />;
+}

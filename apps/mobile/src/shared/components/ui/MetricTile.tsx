@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { ColorName } from "@/shared/theme/tokens";
+import { Card } from "./Card";
+import type { IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
+import { ProgressBar } from "./ProgressBar";
+import { Text } from "./Text";
+
+interface MetricTileProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  caption?: string;
+  /** From 0 to 1. */
+  progress?: number;
+  color?: ColorName;
+}
+
+const LONGEST_LARGE_VALUE = 6;
+
+/** Shares a row equally with its neighbours. */
+export function MetricTile({ icon, label, value, caption, progress, color }: MetricTileProps): ReactElement {
+  return (
+    <Card className="min-w-0 flex-1 gap-2">
+      <View className="flex-row items-center gap-2">
+        <IconCircle icon={icon} color={color} size={28} />
+        <Text variant="label" className="flex-1">
+          {label}
+        </Text>
+      </View>
+      <Text variant={value.length > LONGEST_LARGE_VALUE ? "title" : "display"} tabular>
+        {value}
+      </Text>
+      {progress !== undefined && <ProgressBar value={progress} color={color} />}
+      {caption ? (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

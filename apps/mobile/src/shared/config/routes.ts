@@ -1,0 +1,39 @@
+import type { League } from "@step-league/core";
+import type { Href } from "expo-router";
+
+const page = (path: string): Href => path as Href;
+const thenTo = (path: string, next?: string): Href =>
+  page(next && next !== "/" ? `${path}?next=${encodeURIComponent(next)}` : path);
+
+export const routes = {
+  home: page("/"),
+  signIn: (next?: string) => thenTo("/sign-in", next),
+  profileSetup: (next?: string) => thenTo("/profile-setup", next),
+  create: page("/create"),
+  join: (code: string) => page(`/join/${encodeURIComponent(code)}`),
+  watch: (code: string) => page(`/watch/${encodeURIComponent(code)}`),
+  lobby: (id: string) => page(`/league/${id}/lobby`),
+  editLeague: (id: string) => page(`/league/${id}/edit`),
+  board: (id: string) => page(`/league/${id}/board`),
+  days: (id: string) => page(`/league/${id}/days`),
+  day: (id: string, dayIndex: number) => page(`/league/${id}/day/${dayIndex}`),
+  player: (id: string, membershipId: string) => page(`/league/${id}/player/${membershipId}`),
+  champion: (id: string) => page(`/league/${id}/champion`),
+  recap: (id: string) => page(`/league/${id}/recap`),
+  plan: page("/plan"),
+  journey: page("/journey"),
+  store: page("/store"),
+  settings: page("/settings"),
+  privacy: page("/privacy"),
+  stepAccess: page("/step-access"),
+};
+
+/** Where opening a league leads. */
+export function leagueRoute({ id, state }: Pick<League, "id" | "state">): Href {
+  return { lobby: routes.lobby, active: routes.board, finished: routes.champion }[state](id);
+}
+
+/** The page that was wanted before signing in. It comes from the address, so only our own pages pass. */
+export function wantedRoute(next: string | undefined): Href {
+  return next && /^(\/[\w%-]+)+$/.test(next) ? page(next) : routes.home;
+}

@@ -1,0 +1,64 @@
+import { dateIn, isKnownZone } from "@step-league/core";
+import { deviceZone } from "@/shared/platform/deviceZone";
+import { plural } from "./numbers";
+
+/** ISO 8601 or epoch milliseconds. */
+type Instant = string | number;
+
+const MINUTE_MS = 60_000;
+const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+
+/** "Wed 6 Jan" for 2027-01-06. */
+export function formatDate(date: string): string {
+  const day = new Date(date);
+  return `${WEEKDAYS[day.getUTCDay()]} ${day.getUTCDate()} ${MONTHS[day.getUTCMonth()]}`;
+}
+
+/** The date on the viewer's own calendar. */
+export function localDate(instant: Instant): string {
+  const moment = new Date(instant);
+  const zone = deviceZone();
+  // Hermes rejects some valid zone names; its own offset is the next best thing.
+  return isKnownZone(zone)
+    ? dateIn(zone, moment.getTime())
+    : dateIn("UTC", moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS);
+}
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** "14:50" on the viewer's own clock. */
+export function formatTime(instant: Instant): string {
+  const zone = deviceZone();
+  const clock =
+    clocks.get(zone) ??
+    new Intl.DateTimeFormat("en-GB", {
+      hour: "2-digit",
+      minute: "2-digit",
+      timeZone: isKnownZone(zone) ? zone : undefined,
+    });
+  clocks.set(zone, clock);
+  return clock.format(new Date(instant));
+}
+
+/** "Thu 7 Jan, 12:00" on the viewer's own clock. */
+export function formatDateTime(instant: Instant): string {
+  return `${formatDate(localDate(instant))}, ${formatTime(instant)}`;
+}
+
+/** "45 min", "5 h 20 min", "3 days". It rounds down, so it never promises time that isn't there. */
+export function formatDuration(ms: number): string {
+  const minutes = Math.max(0, Math.floor(ms / MINUTE_MS));
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return plural(Math.floor(hours / 24), "day");
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+}
+
+/** "just now", "5 min ago", "3 h ago", "2 days ago" */
+export function formatAgo(instant: Instant, now: number): string {
+  const elapsed = now - new Date(instant).getTime();
+  if (elapsed < MINUTE_MS) return "just now";
+  const hourMs = 60 * MINUTE_MS;
+  return `${formatDuration(elapsed < hourMs ? elapsed : elapsed - (elapsed % hourMs))} ago`;
+}

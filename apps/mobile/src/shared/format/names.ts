@@ -1,0 +1,20 @@
+// A letter or digit with its accents, or else a flag or a whole emoji with its joiners and skin tones.
+const LETTER = /[\p{L}\p{N}]\p{M}*/u;
+const SYMBOL = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\uFE0F\u{1F3FB}-\u{1F3FF}]|\u200D.)*/u;
+// Two letters of a joined or wide script would read as a word, or not fit.
+const PAIRS_WELL = /^[0-9A-Za-z\u00C0-\u052F\u1E00-\u1FFF]/;
+
+/** "AL" for Ana López, "李" for 李明, "🦊" for 🦊. */
+export function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => LETTER.exec(word)?.[0] ?? []);
+  const [first] = letters;
+  if (!first) return SYMBOL.exec(name.trim())?.[0] ?? "?";
+  const last = letters.slice(1).pop() ?? "";
+  return (PAIRS_WELL.test(first) && PAIRS_WELL.test(last) ? first + last : first).toUpperCase();
+}
+
+/** For searching: "jose" finds José. */
+export function matchesSearch(text: string, search: string): boolean {
+  const plain = (value: string): string => value.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+  return plain(text).includes(plain(search).replace(/\s+/g, " ").trim());
+}
