@@ -1,7 +1,13 @@
 import { defineConfig } from "vitest/config";
 
+const api = { include: ["apps/server/test/*.test.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
+
 export default defineConfig({
   test: {
-    projects: [{ test: { name: "core", include: ["packages/core/**/*.test.ts"] } }],
+    projects: [
+      { test: { name: "core", include: ["packages/core/**/*.test.ts"] } },
+      { test: { ...api, name: "api-sqlite" } },
+      { test: { ...api, name: "api-postgres", env: { TEST_ENGINE: "postgres" } } },
+    ],
   },
 });

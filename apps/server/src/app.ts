@@ -1,0 +1,51 @@
+import rateLimit from "@fastify/rate-limit";
+import Fastify, { LogController } from "fastify";
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import type { App, Context } from "./context";
+import { FEATURES } from "./features";
+import { guardRoutes } from "./features/auth/guard";
+import { answerError } from "./http/errors";
+import { invalidInput, notFound } from "./http/refusal";
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export async function buildApp(context: Context): Promise<App> {
+  const app = Fastify({
+    loggerInstance: context.log,
+    // A line for each request would cost more than most answers do, and paths hold join codes.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: context.config.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(async () => {
+    throw notFound("Page");
+  });
+  acceptJsonOrNothing(app);
+  await app.register(rateLimit, { global: false, cache: 50_000 });
+
+  // The guard covers this scope only, so files and pages registered outside it need no token.
+  await app.register(async (api: App) => {
+    guardRoutes(api, context);
+    for (const feature of FEATURES) await feature(api, context);
+  });
+  return app;
+}
+
+/** Clients often label an empty body, as JSON or as a form. */
+function acceptJsonOrNothing(app: App): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
+    if (body === "") done(null);
+    else void parseJson(request, body, done);
+  });
+  app.addContentTypeParser<string>("*", { parseAs: "string" }, (_request, body, done) => {
+    done(body === "" ? null : invalidInput("Content-Type", "Content-Type must be application/json."));
+  });
+}

@@ -1,0 +1,51 @@
+import type { Context } from "./context";
+import { forgetIdleSessions } from "./features/auth/sessions";
+import { forgetOldSignIns } from "./features/auth/signIn.service";
+import { batched } from "./lib/batched";
+import { DAY_MS, HOUR_MS } from "./lib/time";
+
+const RETRIES_KEPT_MS = 7 * DAY_MS;
+
+export interface Chores {
+  tick(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The server's one timer. No result depends on when it runs. */
+export function startChores(context: Context, everyMs: number): Chores {
+  const { db, clock, log, heartbeat } = context;
+  let sweptAt = clock();
+  let failing = false;
+  let current = Promise.resolve();
+
+  async function sweep(now: number): Promise<void> {
+    sweptAt = now;
+    await forgetOldSignIns(db, now);
+    await forgetIdleSessions(db, now);
+    await db
+      .deleteFrom("idempotencyKeys")
+      .where("at", "<", now - RETRIES_KEPT_MS)
+      .execute();
+  }
+
+  const run = batched<void, void>(async () => {
+    try {
+      await heartbeat.keepFresh();
+      if (clock() - sweptAt >= HOUR_MS) await sweep(clock());
+      failing = false;
+    } catch (error) {
+      if (!failing) log.error({ err: error }, "The timer's work failed, and is tried again until it works");
+      failing = true;
+    }
+  });
+  const tick = (): Promise<void> => (current = run());
+  const timer = setInterval(tick, everyMs);
+
+  return {
+    tick,
+    async stop() {
+      clearInterval(timer);
+      await current;
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import { Kysely, PostgresAdapter, sql, type Transaction } from "kysely";
+import type { Config } from "../config";
+import type { Tables } from "./tables";
+
+export type Db = Kysely<Tables>;
+/** SQLite has one connection: using the outer `Db` inside a transaction waits for ever. */
+export type Trx = Transaction<Tables>;
+export type Engine = "sqlite" | "postgres";
+
+export function sqliteFile(dataDir: string): string {
+  return join(dataDir, "league.db");
+}
+
+export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir">): Promise<Db> {
+  if (config.databaseUrl) return openPostgres(config.databaseUrl);
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFile(config.dataDir));
+}
+
+export async function openSqlite(file: string): Promise<Db> {
+  const { sqliteDialect } = await import("./sqlite");
+  return new Kysely({ dialect: sqliteDialect(file) });
+}
+
+export async function openPostgres(url: string): Promise<Db> {
+  const { postgresDialect } = await import("./postgres");
+  return new Kysely({ dialect: postgresDialect(url) });
+}
+
+export function engineOf(db: Db): Engine {
+  return db.getExecutor().adapter instanceof PostgresAdapter ? "postgres" : "sqlite";
+}
+
+/** Runs several reads against one state of the database. */
+export function readConsistently<T>(db: Db, read: (trx: Trx) => Promise<T>): Promise<T> {
+  return db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(read);
+}
+
+/** Locks something that has no row yet, until the transaction ends. SQLite runs one writer at a time. */
+export async function lockName(trx: Trx, name: string): Promise<void> {
+  if (engineOf(trx) === "postgres") {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+  }
+}

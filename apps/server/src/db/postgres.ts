@@ -1,0 +1,22 @@
+import { PostgresDialect, type Dialect } from "kysely";
+import pg from "pg";
+
+// Instants and counts are bigints, and all fit in a JavaScript number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function postgresDialect(url: string): Dialect {
+  const pool = new pg.Pool({
+    connectionString: url,
+    keepAlive: true,
+    // A database that hangs must count as failing, or its outage would go unnoticed.
+    connectionTimeoutMillis: 10_000,
+    query_timeout: 60_000,
+    // A frozen process must not keep a league locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // A broken connection fails its query and is replaced. Unheard, its event would end the process.
+  const ignore = (): void => undefined;
+  pool.on("error", ignore);
+  pool.on("connect", (client) => client.on("error", ignore));
+  return new PostgresDialect({ pool });
+}

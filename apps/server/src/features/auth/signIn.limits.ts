@@ -1,0 +1,55 @@
+import type { Trx } from "../../db/database";
+import { rateLimited } from "../../http/refusal";
+import { DAY_MS, MINUTE_MS } from "../../lib/time";
+
+// These are counted in the database, under the address's lock, so they hold across processes.
+
+export interface Attempt {
+  emailKey: string;
+  ip: string;
+  now: number;
+}
+
+interface Rule {
+  kind: "mail" | "miss";
+  by: ("emailKey" | "ip")[];
+  max: number;
+  windowMs: number;
+  cause: string;
+}
+
+const TOO_MANY_MAILS = "Too many codes were asked for.";
+const TOO_MANY_MISSES = "Too many wrong codes.";
+
+const MAILS: Rule[] = [{ kind: "mail", by: ["emailKey"], max: 10, windowMs: DAY_MS, cause: TOO_MANY_MAILS }];
+const MISSES: Rule[] = [
+  { kind: "miss", by: ["emailKey"], max: 30, windowMs: DAY_MS, cause: TOO_MANY_MISSES },
+  { kind: "miss", by: ["emailKey", "ip"], max: 5, windowMs: 10 * MINUTE_MS, cause: TOO_MANY_MISSES },
+];
+/** Leaves room for 200 colleagues behind one address, each asking or mistyping twice. */
+const PER_ADDRESS: Rule[] = [
+  { kind: "mail", by: ["ip"], max: 500, windowMs: 10 * MINUTE_MS, cause: TOO_MANY_MAILS },
+  { kind: "miss", by: ["ip"], max: 500, windowMs: 10 * MINUTE_MS, cause: TOO_MANY_MISSES },
+];
+
+export async function refuseIfPastLimit(
+  trx: Trx,
+  kind: Rule["kind"],
+  attempt: Attempt,
+  limitAddresses: boolean,
+): Promise<void> {
+  const rules = [...MAILS, ...MISSES, ...(limitAddresses ? PER_ADDRESS : [])];
+  for (const rule of rules.filter((each) => each.kind === kind)) {
+    const limiting = await trx
+      .selectFrom("signInEvents")
+      .select("at")
+      .where("kind", "=", kind)
+      .where((where) => where.and(rule.by.map((column) => where(column, "=", attempt[column]))))
+      .where("at", ">", attempt.now - rule.windowMs)
+      .orderBy("at", "desc")
+      .limit(1)
+      .offset(rule.max - 1)
+      .executeTakeFirst();
+    if (limiting) throw rateLimited(rule.cause, limiting.at + rule.windowMs - attempt.now);
+  }
+}

@@ -1,0 +1,5 @@
+import type { Feature } from "../context";
+import { authRoutes } from "./auth/auth.routes";
+import { profileRoutes } from "./profile/profile.routes";
+
+export const FEATURES: Feature[] = [authRoutes, profileRoutes];

@@ -1,0 +1,43 @@
+import { invalidInput, Refusal } from "../../http/refusal";
+
+export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
+const MAX_MEGAPIXELS = 16;
+const STORED_SIDE = 256;
+/** The first bytes of JPEG, PNG and WebP. No other decoder, such as SVG's, ever sees an upload. */
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+let previous: Promise<unknown> = Promise.resolve();
+
+/** A small square JPEG with no metadata. One photo is decoded at a time, which bounds the memory. */
+export function preparePhoto(upload: Buffer): Promise<Buffer> {
+  if (upload.length > MAX_PHOTO_BYTES) throw tooLarge(`${MAX_PHOTO_BYTES / 1024 / 1024} MB`);
+  const photo = previous.then(() => reencode(upload));
+  previous = photo.catch(() => undefined);
+  return photo;
+}
+
+async function reencode(upload: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import("sharp");
+  sharp.cache(false);
+  try {
+    if (!PHOTO_SIGNATURE.test(upload.toString("latin1", 0, 12))) throw new Error("Not a photo");
+    const image = sharp(upload, { limitInputPixels: false });
+    // Only the header is read, so a small file that claims a vast picture costs nothing.
+    const { width, height } = await image.metadata();
+    if (width * height > MAX_MEGAPIXELS * 1024 * 1024) throw tooLarge(`${MAX_MEGAPIXELS} megapixels`);
+    return await image
+      .autoOrient()
+      .resize(STORED_SIDE, STORED_SIDE)
+      .flatten({ background: "white" })
+      .jpeg()
+      .toBuffer();
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : invalidInput("image", "Photo must be a JPEG, PNG or WebP picture.");
+  }
+}
+
+function tooLarge(limit: string): Refusal {
+  return new Refusal("TOO_LARGE", `Photo must be at most ${limit}.`, { field: "image" });
+}

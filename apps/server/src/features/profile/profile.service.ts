@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+import type { ProfileChange, User } from "@step-league/core";
+import type { Db, Trx } from "../../db/database";
+import type { Flag, UserRow } from "../../db/tables";
+import type { Act } from "../../http/act";
+import { signInRequired } from "../../http/refusal";
+import { iso } from "../../lib/time";
+import { lockLeagueRows, markChanged, playedBy } from "../leagues/leagues.queries";
+
+/** What leagues show of a player, so that changing it makes their cached answers stale. */
+const SHOWN_IN_LEAGUES = ["displayName", "photoId", "anonymousOnLive"] as const;
+
+export function photoUrl(photoId: string | null): string | null {
+  return photoId && `/photos/${photoId}`;
+}
+
+export function userView(user: UserRow): User {
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    photoUrl: photoUrl(user.photoId),
+    healthLinked: user.healthLinked === 1,
+    timezone: user.timezone,
+    anonymousOnLive: user.anonymousOnLive === 1,
+    createdAt: iso(user.createdAt),
+  };
+}
+
+export async function findOrCreateUser(trx: Trx, email: string, now: number): Promise<UserRow> {
+  const found = await trx.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+  if (found) return found;
+  const user: UserRow = {
+    id: randomUUID(),
+    email,
+    displayName: "",
+    photoId: null,
+    healthLinked: 0,
+    anonymousOnLive: 0,
+    timezone: null,
+    lastSyncAt: null,
+    createdAt: now,
+  };
+  await trx.insertInto("users").values(user).execute();
+  return user;
+}
+
+export async function readProfile(db: Db, userId: string): Promise<User> {
+  const query = db.selectFrom("users").selectAll().where("id", "=", userId);
+  return userView(await query.executeTakeFirstOrThrow(signInRequired));
+}
+
+export function changeProfile(act: Act, change: ProfileChange): Promise<User> {
+  const { user } = act;
+  const flag = (value: boolean | undefined, current: Flag): Flag => ((value ?? current) ? 1 : 0);
+  return save(act, {
+    displayName: change.displayName ?? user.displayName,
+    timezone: change.timezone ?? user.timezone,
+    healthLinked: flag(change.healthLinked, user.healthLinked),
+    anonymousOnLive: flag(change.anonymousOnLive, user.anonymousOnLive),
+  });
+}
+
+/** Each photo has a new address, so the old one stops working and caches never show it in its place. */
+export async function replacePhoto(act: Act, image: Buffer | null): Promise<User> {
+  const { trx, user } = act;
+  await trx.deleteFrom("photos").where("userId", "=", user.id).execute();
+  if (!image) return save(act, { photoId: null });
+  const photoId = randomUUID();
+  await trx.insertInto("photos").values({ id: photoId, userId: user.id, image }).execute();
+  return save(act, { photoId });
+}
+
+async function save({ trx, user }: Act, change: Partial<UserRow>): Promise<User> {
+  const saved = { ...user, ...change };
+  await trx.updateTable("users").set(change).where("id", "=", user.id).execute();
+  if (SHOWN_IN_LEAGUES.some((field) => saved[field] !== user[field])) {
+    await markChanged(trx, await lockLeagueRows(trx, playedBy(user.id)));
+  }
+  return userView(saved);
+}

@@ -1,0 +1,70 @@
+import { hash } from "node:crypto";
+import type { FastifyRequest } from "fastify";
+import type { Context } from "../context";
+import type { Trx } from "../db/database";
+import type { UserRow } from "../db/tables";
+import type { Clock } from "../lib/time";
+import { invalidInput, signInRequired } from "./refusal";
+
+/** A write in progress. Read the clock after taking locks, so that writes agree with their order. */
+export interface Write {
+  trx: Trx;
+  clock: Clock;
+}
+
+/** A write by a signed-in user, whose row is locked. Locks go users first, then leagues, each in id order. */
+export interface Act extends Write {
+  user: UserRow;
+}
+
+/** Runs a user's write in one transaction, after their earlier ones. */
+export function act<T>(
+  { db, clock }: Pick<Context, "db" | "clock">,
+  request: FastifyRequest,
+  work: (act: Act) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (trx) => {
+    const user = await trx
+      .selectFrom("users")
+      .selectAll()
+      .where("id", "=", request.user.id)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!user) throw signInRequired();
+    return work({ trx, clock, user });
+  });
+}
+
+/**
+ * As `act`, for a write that creates or spends: a retry with the same Idempotency-Key gets the
+ * first answer, which is stored with the write itself. A refusal stores nothing.
+ */
+export function actOnce<T extends object>(
+  context: Pick<Context, "db" | "clock">,
+  request: FastifyRequest,
+  work: (act: Act) => Promise<T>,
+): Promise<T> {
+  const header = request.headers["idempotency-key"];
+  if (!header) return act(context, request, work);
+  const key = hash("sha256", String(header), "base64url");
+  const fingerprint = hash("sha256", JSON.stringify([request.url, request.body]), "base64url");
+
+  return act(context, request, async (current) => {
+    const { trx, user, clock } = current;
+    const earlier = await trx
+      .selectFrom("idempotencyKeys")
+      .select(["request", "answer"])
+      .where("userId", "=", user.id)
+      .where("key", "=", key)
+      .executeTakeFirst();
+    if (earlier?.request === fingerprint) return JSON.parse(earlier.answer) as T;
+    if (earlier) throw invalidInput("Idempotency-Key", "Idempotency-Key was used for a different request.");
+
+    const answer = await work(current);
+    await trx
+      .insertInto("idempotencyKeys")
+      .values({ userId: user.id, key, request: fingerprint, answer: JSON.stringify(answer), at: clock() })
+      .execute();
+    return answer;
+  });
+}

@@ -1,0 +1,34 @@
+import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyRequest } from "fastify";
+import type { App, Context } from "../context";
+import { rateLimited } from "./refusal";
+
+export interface LimitRule {
+  max: number;
+  windowMs: number;
+  per: "account" | "address";
+  /** Opens the refusal's message. */
+  cause: string;
+}
+
+/** Counts a request, or with `increment: false` only looks, and refuses one that is past the limit. */
+export type Limit = (request: FastifyRequest, options?: { increment: boolean }) => Promise<void>;
+
+/** An IPv6 network counts as one address, since its owner can use any address in it. */
+export function addressOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip ?? "");
+}
+
+/** Each process counts for itself. */
+export function createLimit(app: App, { config }: Pick<Context, "config">, rule: LimitRule): Limit {
+  if (!config.rateLimits) return async () => undefined;
+  const count = app.createRateLimit({
+    max: rule.max,
+    timeWindow: rule.windowMs,
+    keyGenerator: rule.per === "account" ? (request) => request.user.id : addressOf,
+  });
+  return async (request, options) => {
+    const state = await count(request, options);
+    if (!state.isAllowed && state.isExceeded) throw rateLimited(rule.cause, state.ttl);
+  };
+}

@@ -1,0 +1,58 @@
+import type { FastifyBaseLogger } from "fastify";
+import { pino } from "pino";
+import { buildApp } from "./app";
+import { startChores } from "./chores";
+import type { Config } from "./config";
+import type { Context } from "./context";
+import { openDatabase, type Db } from "./db/database";
+import { migrate } from "./db/migrate";
+import { createMailer, type Mailer } from "./features/auth/mailer";
+import { startHeartbeat } from "./features/outage/heartbeat";
+import type { Clock } from "./lib/time";
+
+export interface ServerOptions {
+  clock?: Clock;
+  mailer?: Mailer;
+  log?: FastifyBaseLogger;
+  /** An open database, which the caller closes. */
+  db?: Db;
+  /** How often the timer looks for days to close. */
+  tickMs?: number;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Does the timer's work now. */
+  tick(): Promise<void>;
+  /** Lets requests and closes in progress finish first. */
+  close(): Promise<void>;
+}
+
+export async function startServer(config: Config, options: ServerOptions = {}): Promise<RunningServer> {
+  const { clock = () => Date.now(), log = pino({ level: "warn" }), tickMs = 1000 } = options;
+  const db = options.db ?? (await openDatabase(config));
+  const release = async (): Promise<void> => (options.db ? undefined : db.destroy());
+  try {
+    await migrate(db);
+    const heartbeat = await startHeartbeat(db, clock, log);
+    const mailer = options.mailer ?? createMailer(config);
+    const context: Context = { config, db, clock, log, mailer, heartbeat };
+    const app = await buildApp(context);
+    const url = await app.listen({ port: config.port, host: config.host });
+    const chores = startChores(context, tickMs);
+    return {
+      url,
+      context,
+      tick: chores.tick,
+      async close() {
+        await Promise.all([app.close(), chores.stop()]);
+        await heartbeat.stop();
+        await release();
+      },
+    };
+  } catch (error) {
+    await release();
+    throw error;
+  }
+}
