@@ -8,6 +8,15 @@ export default defineConfig({
       { test: { name: "core", include: ["packages/core/**/*.test.ts"] } },
       { test: { ...api, name: "api-sqlite" } },
       { test: { ...api, name: "api-postgres", env: { TEST_ENGINE: "postgres" } } },
+      {
+        test: {
+          name: "e2e",
+          include: ["e2e/*.test.ts"],
+          testTimeout: 180_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
     ],
   },
 });
