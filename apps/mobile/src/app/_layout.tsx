@@ -1,12 +1,15 @@
 import "@/shared/theme/global.css";
 import type { ReactElement } from "react";
 import { AppProviders } from "@/providers/AppProviders";
+import { GestureRoot } from "@/providers/GestureRoot";
 import { AppStack } from "@/shared/components/layout/AppStack";
 
 export default function RootLayout(): ReactElement {
   return (
-    <AppProviders>
-      <AppStack />
-    </AppProviders>
+    <GestureRoot>
+      <AppProviders>
+        <AppStack />
+      </AppProviders>
+    </GestureRoot>
   );
 }

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { Icon, type IconName } from "@/shared/components/ui/Icon";
+import { scene } from "../tokens";
+
+interface ControlProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  loud?: boolean;
+}
+
+function Control({ icon, label, onPress, loud = false }: ControlProps): ReactElement {
+  return (
+    <Pressable role="button" aria-label={label} onPress={onPress} className="h-11 w-11 p-1 active:opacity-70">
+      <View
+        className="flex-1 items-center justify-center rounded-full"
+        style={{ backgroundColor: scene.glass, boxShadow: scene.glassEdge }}
+      >
+        <Icon name={icon} size={18} color={loud ? "brand" : "ink"} />
+      </View>
+    </Pressable>
+  );
+}
+
+interface ControlsProps {
+  onZoomIn: () => void;
+  onZoomOut: () => void;
+  /** Null for someone who is not on the mountain. */
+  onFindMe: (() => void) | null;
+}
+
+export function Controls({ onZoomIn, onZoomOut, onFindMe }: ControlsProps): ReactElement {
+  return (
+    <View className="absolute bottom-1 right-1.5 flex-row">
+      <Control icon="remove" label="Zoom out" onPress={onZoomOut} />
+      <Control icon="add" label="Zoom in" onPress={onZoomIn} />
+      {onFindMe && <Control icon="locate" label="Find me" onPress={onFindMe} loud />}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
+import Animated, {
+  useAnimatedProps,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
+import Svg, { G } from "react-native-svg";
+import type { Camera } from "../hooks/useCamera";
+import { layer } from "./layer";
+
+const AnimatedGroup = Animated.createAnimatedComponent(G);
+const IS_WEB = Platform.OS === "web";
+/** How much larger than the panel the canvas is. */
+const OVERSCAN = 1.5;
+const MAX_STRETCH = 1.5;
+
+/**
+ * A phone draws an SVG into a bitmap of its size, so one as large as the zoomed mountain would not fit in
+ * memory, and redrawing a small one on every frame is slow. This canvas is a little larger than the
+ * panel. It slides and stretches with the camera, and is redrawn only when it no longer covers the
+ * panel or a zoom has ended.
+ */
+export function Land({ camera, children }: { camera: Camera; children: ReactNode }): ReactElement {
+  const { frame, view, zooming } = camera;
+  const [width, height] = [Math.round(frame.width * OVERSCAN), Math.round(frame.height * OVERSCAN)];
+  const drawn = useSharedValue({ x: 0, y: 0, scale: frame.minScale });
+
+  useAnimatedReaction(
+    () => ({ now: view.get(), settled: !zooming.get() }),
+    ({ now, settled }) => {
+      const stretch = now.scale / drawn.get().scale;
+      const covers =
+        2 * Math.abs(now.x - drawn.get().x) * now.scale <= width * stretch - frame.width &&
+        2 * Math.abs(now.y - drawn.get().y) * now.scale <= height * stretch - frame.height;
+      if (!covers || stretch > MAX_STRETCH || (settled && stretch !== 1)) drawn.set(now);
+    },
+  );
+
+  const drawing = useAnimatedProps<{ transform: string; matrix: number[] }>(() => {
+    const { x, y, scale } = drawn.get();
+    const matrix = [scale, 0, 0, scale, width / 2 - x * scale, height / 2 - y * scale];
+    return IS_WEB ? { transform: `matrix(${matrix.join(",")})` } : { matrix };
+  });
+
+  const slide = useAnimatedStyle(() => {
+    const [now, then] = [view.get(), drawn.get()];
+    return {
+      transform: [
+        { translateX: (frame.width - width) / 2 + (then.x - now.x) * now.scale },
+        { translateY: (frame.height - height) / 2 + (then.y - now.y) * now.scale },
+        { scale: now.scale / then.scale },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View testID="mountain-land" style={[layer, { width, height }, slide]}>
+      <Svg width={width} height={height}>
+        <AnimatedGroup animatedProps={drawing}>{children}</AnimatedGroup>
+      </Svg>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,97 @@
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useBrowserInput } from "../hooks/useBrowserInput";
+import { useCamera } from "../hooks/useCamera";
+import { useExploreGesture } from "../hooks/useExploreGesture";
+import { levelAt, withinBounds, ZOOM_STEP, type Frame, type Shot } from "../services/camera";
+import type { Climb } from "../services/climb";
+import { headCount } from "../services/crowds";
+import { layOut, type Marker } from "../services/markers";
+import { openingShot, shotOpening, viewerShot } from "../services/shots";
+import { describeClimb } from "../services/words";
+import { CampSign } from "./CampSign";
+import { Controls } from "./Controls";
+import { Count } from "./Count";
+import { CutLine } from "./CutLine";
+import { Land } from "./Land";
+import { PartyFaces } from "./PartyFaces";
+import { Pin } from "./Pin";
+import { Sky } from "./Sky";
+import { Terrain } from "./Terrain";
+import { Trail } from "./Trail";
+
+interface SceneProps {
+  climb: Climb;
+  frame: Frame;
+  onOpenPlayer: (membershipId: string) => void;
+}
+
+export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement {
+  const markers = useMemo(() => layOut(climb, frame), [climb, frame]);
+  const opening = useMemo(() => openingShot(frame, markers), [frame, markers]);
+  const camera = useCamera(frame, opening);
+  const { gesture, claimed } = useExploreGesture(camera);
+  const panel = useRef<View>(null);
+  useBrowserInput(panel, camera, claimed);
+
+  // Until the user takes the camera, it climbs with them.
+  useEffect(() => {
+    if (!camera.exploring.get()) camera.flyTo(opening);
+  }, [camera, opening]);
+
+  const explore = (shot: Shot): void => {
+    camera.exploring.set(true);
+    camera.flyTo(withinBounds(frame, shot));
+  };
+  const zoom = (factor: number): void => explore({ ...camera.goal(), scale: camera.goal().scale * factor });
+  const findMe = (): void => {
+    const level = levelAt(frame, Math.max(opening.scale, camera.goal().scale));
+    explore(viewerShot(frame, markers, level) ?? opening);
+  };
+
+  const draw = (marker: Marker): ReactElement => {
+    const { subject } = marker;
+    const open = (): void => explore(shotOpening(frame, markers, marker, camera.shot().scale));
+    switch (subject.kind) {
+      case "camp":
+        return <CampSign day={subject.day} reached={subject.day <= climb.daysDone} />;
+      case "crowd":
+        return (
+          <Count
+            count={headCount(subject.parties)}
+            standing={subject.standing}
+            cell={frame.cell}
+            onOpen={open}
+          />
+        );
+      case "party":
+        return <PartyFaces {...subject} cell={frame.cell} onOpenPlayer={onOpenPlayer} onUnfold={open} />;
+    }
+  };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View ref={panel} testID="mountain" collapsable={false} className="absolute inset-0 overflow-hidden">
+        <View accessible role="img" aria-label={describeClimb(climb)} style={StyleSheet.absoluteFill}>
+          <Sky width={frame.width} height={frame.height} />
+          <Land camera={camera}>
+            <Terrain />
+            <Trail days={climb.days} daysDone={climb.daysDone} today={climb.today} />
+          </Land>
+          {climb.today !== null && <CutLine camera={camera} day={climb.today} days={climb.days} />}
+        </View>
+        {markers.map((marker) => (
+          <Pin key={marker.key} marker={marker} camera={camera}>
+            {draw(marker)}
+          </Pin>
+        ))}
+        <Controls
+          onZoomIn={() => zoom(ZOOM_STEP)}
+          onZoomOut={() => zoom(1 / ZOOM_STEP)}
+          onFindMe={climb.parties.some((party) => party.hasViewer) ? findMe : null}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

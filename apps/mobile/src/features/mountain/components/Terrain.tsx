@@ -1,0 +1,104 @@
+import { memo, useId, type ReactElement } from "react";
+import { Defs, Ellipse, G, Path, Rect } from "react-native-svg";
+import { drawForeground, drawHills, drawSlopeCover, drawValley } from "../scenery/forest";
+import { drawPeak, FOOT } from "../scenery/peak";
+import { drawRange, HORIZON } from "../scenery/ranges";
+import type { Shape } from "../scenery/shapes";
+import { scene } from "../tokens";
+import { Fade, Glow } from "./Fade";
+
+const RANGES = [
+  { top: 400, shapes: drawRange(4021, 400, scene.farRange), haze: scene.farRange.haze },
+  { top: 560, shapes: drawRange(9176, 560, scene.nearRange), haze: scene.nearRange.haze },
+];
+const HILLS = drawHills();
+const PEAK = drawPeak();
+const SLOPE_COVER = drawSlopeCover();
+const VALLEY = drawValley();
+const FOREGROUND = drawForeground();
+const MIST = [
+  { cx: 110, cy: 640, rx: 300, ry: 46 },
+  { cx: 900, cy: 570, rx: 280, ry: 40 },
+  { cx: 860, cy: 880, rx: 460, ry: 62 },
+  { cx: 40, cy: 860, rx: 380, ry: 56 },
+];
+
+export function Shapes({ shapes }: { shapes: Shape[] }): ReactElement[] {
+  return shapes.map((shape, index) => <Path key={index} {...shape} />);
+}
+
+/** A hairline of each facet's own colour closes the seams between them. */
+function Facet({ d, paint }: { d: string; paint: string }): ReactElement {
+  return <Path d={d} fill={paint} stroke={paint} strokeWidth={0.6} strokeLinejoin="bevel" />;
+}
+
+/** The land, back to front. It is the same for every league. */
+export const Terrain = memo(function Terrain(): ReactElement {
+  const id = useId();
+  const paint = (name: string): string => `url(#${id}${name})`;
+  return (
+    <G>
+      <Defs>
+        {RANGES.map(({ top, haze }) => (
+          <Fade
+            key={top}
+            id={`${id}haze${top}`}
+            top={top + 40}
+            bottom={top + 300}
+            stops={[
+              [0, haze, 0],
+              [1, haze],
+            ]}
+          />
+        ))}
+        {scene.rock.map((rock, tone) => (
+          <Fade
+            key={rock}
+            id={`${id}ground${tone}`}
+            top={470}
+            bottom={820}
+            stops={[
+              [0, rock],
+              [1, scene.meadow[tone] ?? rock],
+            ]}
+          />
+        ))}
+        <Fade
+          id={`${id}valley`}
+          top={900}
+          bottom={1000}
+          stops={[
+            [0, scene.valley[0]],
+            [1, scene.valley[1]],
+          ]}
+        />
+        <Glow id={`${id}mist`} colour={scene.mist} strength={0.3} />
+      </Defs>
+      {RANGES.map(({ top, shapes }) => (
+        <G key={top}>
+          <Shapes shapes={shapes} />
+          <Rect
+            x={HORIZON.left}
+            y={top}
+            width={HORIZON.right - HORIZON.left}
+            height={FOOT - top}
+            fill={paint(`haze${top}`)}
+          />
+        </G>
+      ))}
+      <Path d={HILLS} fill={scene.hills} />
+      {PEAK.ground.map((d, tone) => (
+        <Facet key={tone} d={d} paint={paint(`ground${tone}`)} />
+      ))}
+      {scene.snow.map((colour, tone) => (
+        <Facet key={colour} d={PEAK.snow[tone] ?? ""} paint={colour} />
+      ))}
+      <Path d={VALLEY} fill={paint("valley")} />
+      <Shapes shapes={SLOPE_COVER} />
+      {MIST.map((bank) => (
+        <Ellipse key={bank.cx} {...bank} fill={paint("mist")} />
+      ))}
+      <Path d={FOREGROUND} fill={scene.pine.near} />
+    </G>
+  );
+});

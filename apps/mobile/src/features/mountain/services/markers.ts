@@ -1,0 +1,152 @@
+import type { Frame } from "./camera";
+import type { Climb, Party, Standing } from "./climb";
+import { cellsOf, crowdsOf, headCount } from "./crowds";
+import { createFloor, type Box } from "./floor";
+import { trailAt } from "./trail";
+import { SUMMIT, type Point, type Size } from "./world";
+
+export type Subject =
+  | { kind: "party"; party: Party; folded: boolean; caption: string | null }
+  | { kind: "crowd"; parties: Party[]; standing: Standing }
+  | { kind: "camp"; day: number };
+
+/** Where a marker stands at one level, in world units from its place on the trail. */
+export interface Spot extends Point {
+  opacity: number;
+}
+
+/** Anything that keeps its size while the mountain zooms. Every level is laid out ahead, so zooming renders nothing. */
+export interface Marker extends Size {
+  key: string;
+  subject: Subject;
+  trailHeight: number;
+  spots: Spot[];
+}
+
+export const CAPTION_HEIGHT = 14;
+export const FLAG_HEIGHT = 78;
+const CAMP_SIGN = 20;
+const CUT_LINE_GAP = 7;
+/** Up to this many solo players carry their names. */
+const NAMED_PLAYERS = 12;
+
+function captionOf(party: Party, climb: Climb): string | null {
+  if (party.members.length > 1) return party.unit.name;
+  if (party.hasViewer) return "You";
+  const named = party.standing === "champion" || climb.parties.length <= NAMED_PLAYERS;
+  return named ? (party.members[0]?.displayName.split(" ")[0] ?? null) : null;
+}
+
+function partyMarker(party: Party, fold: boolean, climb: Climb, cell: number): Omit<Marker, "spots"> {
+  const cells = cellsOf(party, fold);
+  const folded = cells < party.members.length;
+  const rows = cells > 3 ? 2 : 1;
+  const caption = captionOf(party, climb);
+  return {
+    key: `${party.unit.id}${folded ? " folded" : ""}`,
+    subject: { kind: "party", party, folded, caption },
+    trailHeight: party.height,
+    width: Math.ceil(cells / rows) * cell,
+    height: rows * cell + (caption === null ? 0 : CAPTION_HEIGHT),
+  };
+}
+
+interface Placed {
+  marker: Omit<Marker, "spots">;
+  box: Box;
+}
+
+function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean): Placed[] {
+  const floor = createFloor(scale, cell);
+  const onTrail = (trailHeight: number): Point => {
+    const { x, y } = trailAt(trailHeight);
+    return { x: x * scale, y: y * scale };
+  };
+  const flag = FLAG_HEIGHT * scale;
+  floor.reserve({
+    x: SUMMIT.x * scale + flag / 4,
+    y: SUMMIT.y * scale - flag / 2,
+    width: flag * 0.7,
+    height: flag,
+  });
+
+  // Nobody is ever nudged across the cut line: above it means safe.
+  const cutLine = climb.today === null ? null : onTrail(climb.today / climb.days).y;
+  const stand = (marker: Placed["marker"], standing: Standing): Placed => {
+    const band =
+      cutLine === null
+        ? {}
+        : standing === "safe"
+          ? { bottom: cutLine - CUT_LINE_GAP }
+          : { top: cutLine + CUT_LINE_GAP };
+    return {
+      marker,
+      box: floor.take({ ...onTrail(marker.trailHeight), width: marker.width, height: marker.height }, band),
+    };
+  };
+
+  const placed = crowdsOf(climb.parties, cell / scale, closest).flatMap(
+    ({ shown, folded, hidden, standing }) => {
+      const faces = shown.map((party) => stand(partyMarker(party, folded, climb, cell), standing));
+      if (hidden.length === 0) return faces;
+      const count = {
+        key: `${hidden[0]?.unit.id} +${headCount(hidden)} of ${hidden.at(-1)?.unit.id}`,
+        subject: { kind: "crowd", parties: hidden, standing } as const,
+        trailHeight: hidden[Math.floor(hidden.length / 2)]?.height ?? 0,
+        width: cell,
+        height: cell,
+      };
+      return [...faces, stand(count, standing)];
+    },
+  );
+
+  // Numbers take the room that faces leave. Where camps are close, every fifth is enough.
+  const every = (scale * 3000) / climb.days < 2.5 * CAMP_SIGN ? 5 : 1;
+  for (let day = every; day < climb.days; day += every) {
+    const camp = onTrail(day / climb.days);
+    const box = { x: camp.x, y: camp.y + CAMP_SIGN / 3, width: CAMP_SIGN, height: CAMP_SIGN };
+    if (day === climb.today || !floor.isFree(box)) continue;
+    floor.reserve(box);
+    placed.push({
+      marker: {
+        key: `camp ${day}`,
+        subject: { kind: "camp", day },
+        trailHeight: day / climb.days,
+        width: CAMP_SIGN,
+        height: CAMP_SIGN,
+      },
+      box,
+    });
+  }
+  return placed;
+}
+
+export function partiesOf(subject: Subject): Party[] {
+  if (subject.kind === "camp") return [];
+  return subject.kind === "party" ? [subject.party] : subject.parties;
+}
+
+export function layOut(climb: Climb, frame: Frame): Marker[] {
+  const levels = frame.levels.map((scale) => {
+    const byKey = new Map<string, Point>();
+    const byParty = new Map<Party | undefined, Point>();
+    const placed = layOutLevel(climb, scale, frame.cell, scale === frame.maxScale);
+    for (const { marker, box } of placed) {
+      const at = { x: box.x / scale, y: box.y / scale };
+      byKey.set(marker.key, at);
+      for (const party of partiesOf(marker.subject)) byParty.set(party, at);
+    }
+    return { placed, byKey, byParty };
+  });
+
+  const markers = new Map(levels.flatMap(({ placed }) => placed.map(({ marker }) => [marker.key, marker])));
+  return [...markers.values()].map((marker) => {
+    const home = trailAt(marker.trailHeight);
+    const spots = levels.map(({ byKey, byParty }) => {
+      // A hidden face waits inside the count that stands for it, and flies out from there.
+      const at = byKey.get(marker.key) ?? byParty.get(partiesOf(marker.subject)[0]) ?? home;
+      return { x: at.x - home.x, y: at.y - home.y, opacity: Number(byKey.has(marker.key)) };
+    });
+    return { ...marker, spots };
+  });
+}
