@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
+import { storesConfigSchema, type StoresConfig } from "./features/store/receipts/stores.config";
 
 export interface Config {
   port: number;
@@ -13,6 +14,7 @@ export interface Config {
   mailFrom: string;
   publicUrl: string | undefined;
   billing: "local" | "stores";
+  stores: StoresConfig;
   trustProxy: string | false;
   rateLimits: boolean;
 }
@@ -43,6 +45,7 @@ export function loadConfig(env: Record<string, string | undefined>): Config {
     mailFrom: settings.MAIL_FROM,
     publicUrl: settings.PUBLIC_URL,
     billing: settings.BILLING ?? (settings.SMTP_URL ? "stores" : "local"),
+    stores: storesConfigSchema.parse(env),
     trustProxy: settings.TRUST_PROXY ?? false,
     rateLimits: settings.RATE_LIMITS === "on",
   };

@@ -25,3 +25,4 @@ export * from "./steps/dailySteps";
 export * from "./steps/dayWindows";
 export * from "./steps/phoneClock";
 export * from "./steps/warnings";
+export * from "./store/products";

@@ -4,6 +4,8 @@ import { AppProviders } from "@/providers/AppProviders";
 import { GestureRoot } from "@/providers/GestureRoot";
 import { AppStack } from "@/shared/components/layout/AppStack";
 
+export { ErrorBoundary } from "@/shared/crashReports/ErrorBoundary";
+
 export default function RootLayout(): ReactElement {
   return (
     <GestureRoot>

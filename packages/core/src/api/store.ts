@@ -6,16 +6,39 @@ export const skuSchema = z.enum(["league_pro", "host_pro_monthly", "host_pro_yea
 });
 export type Sku = z.infer<typeof skuSchema>;
 
-/** POST /purchases, which answers with the entitlements. */
-export const receiptSchema = z.object({
-  store: z.literal("local", { error: "Store must be local." }),
+const purchaseSchema = z.object({
   sku: skuSchema,
   transactionId: textField("Transaction id", 1, 200),
+  /** The league that League Pro is for. Without one it is kept as a credit. */
   leagueId: idField("League").optional(),
 });
-export type Receipt = z.infer<typeof receiptSchema>;
 
-/** GET /entitlements */
+const TOKEN_MESSAGE = "Transaction id must be Google Play's purchase token.";
+const SIGNED_MESSAGE = "Signed transaction must be the App Store's JWS.";
+
+/** POST /purchases, which answers with the entitlements. Sending a receipt again grants nothing more. */
+export const receiptSchema = z.discriminatedUnion(
+  "store",
+  [
+    purchaseSchema.extend({ store: z.literal("local") }),
+    purchaseSchema.extend({
+      store: z.literal("apple"),
+      signedTransaction: z.string({ error: SIGNED_MESSAGE }).max(20_000, SIGNED_MESSAGE),
+    }),
+    purchaseSchema.extend({
+      store: z.literal("google"),
+      transactionId: z.string({ error: TOKEN_MESSAGE }).regex(/^[\w-][\w.-]{0,1999}$/, TOKEN_MESSAGE),
+    }),
+  ],
+  { error: "Store must be local, apple or google." },
+);
+export type Receipt = z.infer<typeof receiptSchema>;
+export type StoreName = Receipt["store"];
+
+/** GET /purchases/stores: whose receipts this server takes. */
+export const acceptedStoresSchema = z.object({ stores: z.array(z.enum(["local", "apple", "google"])) });
+
+/** GET /entitlements. POST /leagues/:id/pro, which spends a credit on that league, also answers with them. */
 export const entitlementsSchema = z.object({
   leagueProCredits: z.number(),
   hostProUntil: z.string().nullable(),

@@ -2,5 +2,6 @@
 export const queryKeys = {
   me: ["me"],
   home: ["home"],
+  leagues: ["league"],
   league: (id: string) => ["league", id] as const,
 } as const;

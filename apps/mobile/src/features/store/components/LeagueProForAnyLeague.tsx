@@ -1,0 +1,55 @@
+import { isProForGood } from "@step-league/core";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { homeQuery } from "@/features/home/api/home.api";
+import { useSession } from "@/state/session.store";
+import type { Shop } from "../hooks/useShop";
+import { LeaguePickerSheet } from "./LeaguePickerSheet";
+import { LeagueProCard } from "./LeagueProCard";
+import type { OfferProps } from "./offer";
+
+/** League Pro where no league is given: the host picks one of theirs, or keeps a credit. */
+export function LeagueProForAnyLeague(offer: OfferProps): ReactElement {
+  const { checkout } = offer;
+  const userId = useSession((session) => session.user?.id);
+  const leagues = (useQuery(homeQuery).data?.leagues ?? [])
+    .map(({ league }) => league)
+    .filter((league) => league.hostId === userId && !isProForGood(league));
+  const [payWith, setPayWith] = useState<Shop | "credit" | null>(null);
+
+  const close = (): void => setPayWith(null);
+  const buy = (shop: Shop, leagueId?: string): void => {
+    close();
+    checkout.buy(shop, { sku: "league_pro", leagueId });
+  };
+
+  return (
+    <>
+      <LeagueProCard
+        {...offer}
+        onBuy={leagues.length > 0 ? setPayWith : buy}
+        onSpendCredit={leagues.length > 0 ? () => setPayWith("credit") : undefined}
+      />
+      {payWith === "credit" && (
+        <LeaguePickerSheet
+          leagues={leagues}
+          message="The league that you pick takes one credit."
+          onPick={(leagueId) => {
+            close();
+            checkout.spendCredit(leagueId);
+          }}
+          onClose={close}
+        />
+      )}
+      {payWith !== null && payWith !== "credit" && (
+        <LeaguePickerSheet
+          leagues={leagues}
+          message={`League Pro upgrades one league that you host, for ${payWith.prices.league_pro}.`}
+          onPick={(leagueId) => buy(payWith, leagueId)}
+          onKeep={() => buy(payWith)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Screen } from "@/shared/components/layout/Screen";
+import { ListRow } from "@/shared/components/ui/ListRow";
+import { RowGroup } from "@/shared/components/ui/RowGroup";
+import { routes } from "@/shared/config/routes";
+import { useCheckout } from "../hooks/useCheckout";
+import { HostProCard } from "./HostProCard";
+import { LeagueProForAnyLeague } from "./LeagueProForAnyLeague";
+import { Storefront } from "./Storefront";
+import { SupplyDropsCard } from "./SupplyDropsCard";
+
+export function StoreScreen(): ReactElement {
+  const checkout = useCheckout();
+  return (
+    <Screen title="Store" subtitle="Playing and hosting are free">
+      <Storefront>
+        {(shop, owned) => (
+          <>
+            <LeagueProForAnyLeague {...{ shop, owned, checkout }} />
+            <HostProCard {...{ shop, owned, checkout }} />
+            <SupplyDropsCard {...{ shop, owned, checkout }} />
+            <RowGroup>
+              {shop && (
+                <ListRow
+                  icon="refresh"
+                  title="Restore purchases"
+                  subtitle={
+                    checkout.running === "restore" ? "Restoring…" : "For anything paid for and missing"
+                  }
+                  disabled={checkout.running === "restore"}
+                  onPress={() => checkout.restore(shop)}
+                />
+              )}
+              <ListRow
+                icon="lock-closed-outline"
+                title="Privacy"
+                onPress={() => router.push(routes.privacy)}
+              />
+            </RowGroup>
+          </>
+        )}
+      </Storefront>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { Button } from "@/shared/components/ui/Button";
+import { plural } from "@/shared/format/numbers";
+import type { OfferProps } from "./offer";
+import { ProductCard } from "./ProductCard";
+
+export function SupplyDropsCard({ shop, owned, checkout }: OfferProps): ReactElement {
+  const price = shop?.prices.supply_drops_3;
+  return (
+    <ProductCard
+      icon="cube-outline"
+      color="gold"
+      title="Supply Drops"
+      kind="Pack of 3"
+      owned={owned.supplyDrops > 0 ? `You have ${plural(owned.supplyDrops, "drop")}` : null}
+      description="Each drop carries your backpacker 1 km along a journey. Drops never count in a league."
+    >
+      {shop && price ? (
+        <Button
+          label={`Buy 3 drops for ${price}`}
+          variant="secondary"
+          loading={checkout.running === "supply_drops_3"}
+          onPress={() => checkout.buy(shop, { sku: "supply_drops_3" })}
+        />
+      ) : null}
+    </ProductCard>
+  );
+}

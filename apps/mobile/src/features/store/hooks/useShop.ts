@@ -1,0 +1,26 @@
+import type { Sku } from "@step-league/core";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useSession } from "@/state/session.store";
+import type { Billing } from "../services/billing";
+import { findBilling } from "../services/findBilling";
+
+export interface Shop {
+  accountId: string;
+  billing: Billing;
+  /** A product that the store doesn't list is not on sale. */
+  prices: Partial<Record<Sku, string>>;
+}
+
+/** Null where purchases are unavailable. */
+export function useShop(): UseQueryResult<Shop | null> {
+  const accountId = useSession((session) => session.user?.id ?? "");
+  return useQuery({
+    queryKey: ["shop"],
+    async queryFn() {
+      const billing = await findBilling(accountId);
+      if (!billing) return null;
+      const prices = Object.fromEntries((await billing.products()).map(({ sku, price }) => [sku, price]));
+      return { accountId, billing, prices };
+    },
+  });
+}

@@ -1,0 +1,97 @@
+import { isSubscription, type Sku } from "@step-league/core";
+import type { FastifyBaseLogger } from "fastify";
+import { z } from "zod";
+import { Refusal } from "../../../http/refusal";
+import { createPlayApi, type PlayApi } from "./playApi";
+import { receiptRefused, type Sale, type Verifier } from "./sale";
+import type { GoogleConfig } from "./stores.config";
+
+type Facts = Omit<Sale, "store" | "transactionId" | "sku">;
+
+const PURCHASE_STATE = { purchased: 0, cancelled: 1, pending: 2 };
+const TEST_PURCHASE_TYPE = 0;
+const CONSUMED = 1;
+
+const productSchema = z.object({
+  productId: z.string().nullish(),
+  purchaseState: z.enum(PURCHASE_STATE),
+  consumptionState: z.number().nullish(),
+  purchaseType: z.number().nullish(),
+  quantity: z.number().nullish(),
+  obfuscatedExternalAccountId: z.string().nullish(),
+});
+
+/** A cancelled subscription only stops renewing: it runs to the end of its period. */
+const RUNNING_STATES = [
+  "SUBSCRIPTION_STATE_ACTIVE",
+  "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
+  "SUBSCRIPTION_STATE_CANCELED",
+];
+
+const accountSchema = z.object({ obfuscatedExternalAccountId: z.string().nullish() }).nullish();
+
+const subscriptionSchema = z.object({
+  subscriptionState: z.string(),
+  acknowledgementState: z.string().nullish(),
+  linkedPurchaseToken: z.string().nullish(),
+  testPurchase: z.object({}).nullish(),
+  externalAccountIdentifiers: accountSchema,
+  /** Someone who subscribes again from Google Play itself is known only by their last subscription. */
+  outOfAppPurchaseContext: z.object({ expiredExternalAccountIdentifiers: accountSchema }).nullish(),
+  lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.iso.datetime().nullish() })),
+});
+
+const pending = (): Refusal =>
+  new Refusal("PURCHASE_PENDING", "Google Play is still waiting for the payment.");
+const otherProduct = (): Refusal => receiptRefused("This receipt is for another purchase.");
+
+export function createGoogleVerifier(config: GoogleConfig, log: FastifyBaseLogger): Verifier<"google"> {
+  const play = createPlayApi(config, log);
+  return async ({ transactionId, sku }) => {
+    const read = isSubscription(sku) ? readSubscription : readProduct;
+    return { store: "google", transactionId, sku, ...(await read(play, sku, transactionId)) };
+  };
+}
+
+async function readProduct(play: PlayApi, sku: Sku, token: string): Promise<Facts> {
+  const path = `products/${sku}/tokens/${token}`;
+  const product = await play.get(path, productSchema);
+  if ((product.productId ?? sku) !== sku) throw otherProduct();
+  if (product.purchaseState === PURCHASE_STATE.pending) throw pending();
+  return {
+    quantity: product.quantity ?? 1,
+    accountId: product.obfuscatedExternalAccountId ?? undefined,
+    isTest: product.purchaseType === TEST_PURCHASE_TYPE,
+    expiresAt: null,
+    revoked: product.purchaseState === PURCHASE_STATE.cancelled,
+    // Consuming also lets the product be bought again.
+    acknowledge: product.consumptionState === CONSUMED ? undefined : () => play.post(`${path}:consume`),
+  };
+}
+
+async function readSubscription(play: PlayApi, sku: Sku, token: string): Promise<Facts> {
+  const subscription = await play.get(`subscriptionsv2/tokens/${token}`, subscriptionSchema);
+  const state = subscription.subscriptionState;
+  const item = subscription.lineItems.find(({ productId }) => productId === sku);
+  if (!item) throw otherProduct();
+  if (state === "SUBSCRIPTION_STATE_PENDING") throw pending();
+  if (state === "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED") {
+    throw receiptRefused("This purchase was never paid for.");
+  }
+  const account =
+    subscription.externalAccountIdentifiers ??
+    subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  return {
+    quantity: 1,
+    accountId: account?.obfuscatedExternalAccountId ?? undefined,
+    isTest: subscription.testPurchase != null,
+    // A paused or unpaid subscription may run again under the same token, so it is not revoked.
+    expiresAt: RUNNING_STATES.includes(state) && item.expiryTime ? Date.parse(item.expiryTime) : 0,
+    revoked: false,
+    replaces: subscription.linkedPurchaseToken ?? undefined,
+    acknowledge:
+      subscription.acknowledgementState === "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+        ? undefined
+        : () => play.post(`subscriptions/${sku}/tokens/${token}:acknowledge`),
+  };
+}
