@@ -8,7 +8,7 @@ const apiUrl = `http://${host}:${process.env.PORT ?? 3000}`;
 
 const running = [
   startTool("tsx", ["watch", "--clear-screen=false", "apps/server/src/cli.ts"], {
-    env: { HOST: host },
+    env: { HOST: host, CORS: "localhost" },
     noInput: true,
   }),
   startTool("expo", ["start", ...(forPhone ? ["--dev-client", "--lan"] : ["--web"])], {

@@ -4,12 +4,18 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fas
 import type { App, Context } from "./context";
 import { FEATURES } from "./features";
 import { guardRoutes } from "./features/auth/guard";
+import { drainOnClose } from "./http/drain";
 import { answerError } from "./http/errors";
-import { invalidInput, notFound } from "./http/refusal";
+import { secureAnswers } from "./http/headers";
+import { describeRoutes } from "./http/openapi";
+import { invalidInput } from "./http/refusal";
+import { serveWebApp } from "./web/web.routes";
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** For a request to arrive whole. */
+const MAX_REQUEST_MS = 120_000;
 
-export async function buildApp(context: Context): Promise<App> {
+export async function buildApp(context: Context, webDir: string): Promise<App> {
   const app = Fastify({
     loggerInstance: context.log,
     // A line for each request would cost more than most answers do, and paths hold join codes.
@@ -17,17 +23,21 @@ export async function buildApp(context: Context): Promise<App> {
     childLoggerFactory: (logger) => logger,
     trustProxy: context.config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_REQUEST_MS,
+    // A request that slips in while the server drains is answered like any other.
+    return503OnClosing: false,
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(async () => {
-    throw notFound("Page");
-  });
   acceptJsonOrNothing(app);
   await app.register(rateLimit, { global: false, cache: 50_000 });
+  drainOnClose(app);
+  await secureAnswers(app, context.config);
+  await describeRoutes(app);
+  await serveWebApp(app, context, webDir);
 
   // The guard covers this scope only, so files and pages registered outside it need no token.
   await app.register(async (api: App) => {

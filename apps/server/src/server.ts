@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from "fastify";
-import { pino } from "pino";
 import { buildApp } from "./app";
 import { startChores } from "./chores";
 import type { Config } from "./config";
@@ -8,7 +7,10 @@ import { openDatabase, type Db } from "./db/database";
 import { migrate } from "./db/migrate";
 import { createMailer, type Mailer } from "./features/auth/mailer";
 import { startHeartbeat } from "./features/outage/heartbeat";
+import { blaming } from "./lib/operatorError";
 import type { Clock } from "./lib/time";
+import { createLog } from "./log";
+import { WEB_DIR } from "./paths";
 
 export interface ServerOptions {
   clock?: Clock;
@@ -18,6 +20,8 @@ export interface ServerOptions {
   db?: Db;
   /** How often the timer looks for days to close. */
   tickMs?: number;
+  /** The web app's build. */
+  webDir?: string;
 }
 
 export interface RunningServer {
@@ -30,7 +34,7 @@ export interface RunningServer {
 }
 
 export async function startServer(config: Config, options: ServerOptions = {}): Promise<RunningServer> {
-  const { clock = () => Date.now(), log = pino({ level: "warn" }), tickMs = 1000 } = options;
+  const { clock = () => Date.now(), log = createLog(), tickMs = 1000, webDir = WEB_DIR } = options;
   const db = options.db ?? (await openDatabase(config));
   const release = async (): Promise<void> => (options.db ? undefined : db.destroy());
   try {
@@ -38,8 +42,11 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     const heartbeat = await startHeartbeat(db, clock, log);
     const mailer = options.mailer ?? createMailer(config);
     const context: Context = { config, db, clock, log, mailer, heartbeat };
-    const app = await buildApp(context);
-    const url = await app.listen({ port: config.port, host: config.host });
+    const app = await buildApp(context, webDir);
+    await app.ready();
+    const url = await app
+      .listen({ port: config.port, host: config.host })
+      .catch(blaming(`Can't listen on HOST ${config.host}, PORT ${config.port}`));
     const chores = startChores(context, tickMs);
     return {
       url,

@@ -1,7 +1,7 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { Kysely, PostgresAdapter, sql, type Transaction } from "kysely";
-import type { Config } from "../config";
+import type { Storage } from "../config";
 import type { Tables } from "./tables";
 
 export type Db = Kysely<Tables>;
@@ -13,7 +13,7 @@ export function sqliteFile(dataDir: string): string {
   return join(dataDir, "league.db");
 }
 
-export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir">): Promise<Db> {
+export async function openDatabase(config: Storage): Promise<Db> {
   if (config.databaseUrl) return openPostgres(config.databaseUrl);
   mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFile(config.dataDir));
@@ -24,9 +24,9 @@ export async function openSqlite(file: string): Promise<Db> {
   return new Kysely({ dialect: sqliteDialect(file) });
 }
 
-export async function openPostgres(url: string): Promise<Db> {
+export async function openPostgres(url: string, clientName?: string): Promise<Db> {
   const { postgresDialect } = await import("./postgres");
-  return new Kysely({ dialect: postgresDialect(url) });
+  return new Kysely({ dialect: postgresDialect(url, clientName) });
 }
 
 export function engineOf(db: Db): Engine {

@@ -1,4 +1,5 @@
-import { Migrator, type Migration } from "kysely";
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
+import { blaming, OperatorError } from "../lib/operatorError";
 import type { Db } from "./database";
 import * as leagues from "./migrations/001-leagues";
 
@@ -6,11 +7,33 @@ const MIGRATIONS: Record<string, Migration> = {
   "001-leagues": leagues,
 };
 
-export function migratorFor(db: Db): Migrator {
+function migratorFor(db: Db): Migrator {
   return new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
 }
 
-export async function migrate(db: Db): Promise<void> {
-  const { error } = await migratorFor(db).migrateToLatest();
-  if (error) throw error;
+/** How far a database has been migrated; `last` is undefined for an empty one. Refuses a newer one. */
+export async function schemaState(db: Db): Promise<{ last: string | undefined; upToDate: boolean }> {
+  // Kysely lists only the migrations that it knows, so its own table is read for the others.
+  const known = await migratorFor(db).getMigrations();
+  const done = known.filter((migration) => migration.executedAt).map(({ name }) => name);
+  if (done.length > 0) {
+    const { rows } = await sql<{
+      name: string;
+    }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+    const newer = rows.find(({ name }) => !(name in MIGRATIONS));
+    if (newer) {
+      throw new OperatorError(
+        `This database is from a newer step-league (it has migration ${newer.name}), and was left as it is. ` +
+          "Upgrade step-league, or restore a backup from before the upgrade.",
+      );
+    }
+  }
+  return { last: done.at(-1), upToDate: done.length === known.length };
+}
+
+/** Applies the missing migrations, all or none, up to `last` or else the latest. */
+export async function migrate(db: Db, last?: string): Promise<void> {
+  if ((await schemaState(db)).upToDate) return;
+  const { error } = await (last ? migratorFor(db).migrateTo(last) : migratorFor(db).migrateToLatest());
+  if (error) blaming("The database could not be set up or upgraded, and was left as it is")(error);
 }

@@ -4,9 +4,10 @@ import pg from "pg";
 // Instants and counts are bigints, and all fit in a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function postgresDialect(url: string): Dialect {
+export function postgresDialect(url: string, clientName = "step-league"): Dialect {
   const pool = new pg.Pool({
     connectionString: url,
+    application_name: clientName,
     keepAlive: true,
     // A database that hangs must count as failing, or its outage would go unnoticed.
     connectionTimeoutMillis: 10_000,

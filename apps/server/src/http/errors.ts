@@ -1,5 +1,14 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { databaseFault } from "../db/faults";
 import { invalidInput, notFound, Refusal } from "./refusal";
+
+const FAULT_MESSAGES = {
+  full: "The server's disk is full, so that was not saved. Try again later.",
+  down: "The server can't use its database just now. Try again in a moment.",
+};
+/** An outage fails every request, and a line for each would bury the log. */
+const LOG_FAULTS_EVERY_MS = 10_000;
+let faultLoggedAt = -Infinity;
 
 export function answerError(
   error: FastifyError | Refusal,
@@ -19,6 +28,15 @@ export function answerError(
 }
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | null {
+  const fault = databaseFault(error);
+  // A client that hangs up in mid-request also ends in a connection error, which Fastify marks as theirs.
+  if (fault && error.statusCode === undefined) {
+    if (performance.now() - faultLoggedAt > LOG_FAULTS_EVERY_MS) {
+      faultLoggedAt = performance.now();
+      request.log.error({ err: error }, "The database is unavailable");
+    }
+    return new Refusal("UNAVAILABLE", FAULT_MESSAGES[fault], { retryAfterSeconds: 5 });
+  }
   const [problem] = error.validation ?? [];
   if (problem) {
     if (error.validationContext === "params") return notFound("Page");

@@ -1,0 +1,61 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { version } from "../../../package.json";
+import { loadStorage, settingsSchema } from "./config";
+import { OperatorError } from "./lib/operatorError";
+
+function settingsHelp(): string {
+  const names = Object.keys(settingsSchema.shape);
+  const width = Math.max(...names.map((name) => name.length));
+  const lines = Object.entries(settingsSchema.shape).map(([name, schema]) => {
+    const byDefault = schema.safeParse(undefined).data;
+    return `  ${name.padEnd(width)}  ${schema.description}${byDefault ? ` (default: ${byDefault})` : ""}`;
+  });
+  return [
+    "",
+    "Settings, from the environment:",
+    ...lines,
+    "",
+    "The app stores' settings are in docs/purchases.md.",
+  ].join("\n");
+}
+
+const program = new Command("step-league")
+  .description("Step Challenge League. With no command, it serves the API and the web app.")
+  .version(version)
+  .showHelpAfterError("Run step-league --help to see the commands.")
+  .addHelpText("after", settingsHelp);
+
+program
+  .command("serve")
+  .description("serve the API and the web app")
+  .action(async () => (await import("./cli/serve")).serve(process.env));
+
+program
+  .command("backup")
+  .description("save the database to one file; the server may be running")
+  .argument("[file]", "where to save it (default: a new file in DATA_DIR/backups)")
+  .action(async (file?: string) => (await import("./cli/backup")).backUp(loadStorage(process.env), file));
+
+program
+  .command("restore")
+  .description("replace the embedded database with a backup, or fill an empty PostgreSQL one")
+  .argument("<file>", "the backup")
+  .action(async (file: string) => (await import("./cli/restore")).restore(loadStorage(process.env), file));
+
+program
+  .command("copy-to")
+  .description("copy the database into an empty PostgreSQL one; stop the server first")
+  .argument("<POSTGRES_URL>", "such as postgres://user:password@host:5432/database")
+  .action(async (url: string) => (await import("./cli/copyTo")).copyTo(loadStorage(process.env), url));
+
+// The database and its backups hold addresses and sessions.
+process.umask(0o077);
+
+const args = process.argv.slice(2);
+try {
+  await program.parseAsync(args.length > 0 ? args : ["serve"], { from: "user" });
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : (error as Error).stack);
+  process.exit(1);
+}

@@ -1,0 +1,56 @@
+import { existsSync } from "node:fs";
+import { mkdir, rename } from "node:fs/promises";
+import { sql } from "kysely";
+import { backupsDir, newBackupPath, removeSqlite, withDraft } from "../backups/files";
+import type { Storage } from "../config";
+import { openSqlite, sqliteFile, type Db } from "../db/database";
+import { migrate, schemaState } from "../db/migrate";
+import { snapshotSqlite } from "../db/sqliteFiles";
+import { blaming, OperatorError } from "../lib/operatorError";
+import { showProgress } from "./progress";
+import { claim, describeStorage, open, refuseIfServed } from "./storage";
+import { transfer } from "./transfer";
+
+/** Works on a checked copy, so that a bad backup changes nothing and a good one stays as it is. */
+export async function restore(storage: Storage, file: string): Promise<void> {
+  if (!existsSync(file)) throw new OperatorError(`There is no file at ${file}`);
+  if (!storage.databaseUrl) await claim(storage);
+
+  await withDraft(`${sqliteFile(storage.dataDir)}.restoring`, async (draft) => {
+    const backup = await readBackup(file, draft).catch(blaming(`${file} can't be restored`));
+    if (storage.databaseUrl) await fillPostgres(storage, backup).finally(() => backup.destroy());
+    else await backup.destroy().then(() => replaceEmbedded(storage.dataDir, draft));
+  }).catch(blaming("Nothing was restored"));
+  console.log(`Restored ${file} to ${describeStorage(storage)}.`);
+}
+
+async function readBackup(file: string, draft: string): Promise<Db> {
+  await snapshotSqlite(file, draft, showProgress("Reading"));
+  const db = await openSqlite(draft);
+  const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(db);
+  if (rows[0]?.integrity_check !== "ok") throw new Error("it is damaged");
+  if (!(await schemaState(db)).last) throw new Error("it is not a step-league backup");
+  await migrate(db);
+  return db;
+}
+
+async function fillPostgres(storage: Storage, backup: Db): Promise<void> {
+  const target = await open(storage);
+  await refuseIfServed(target);
+  await transfer(backup, target, "Restoring").finally(() => target.destroy());
+}
+
+/** The old database is moved, not read, because it may be the damage that calls for a restore. */
+async function replaceEmbedded(dataDir: string, draft: string): Promise<void> {
+  const current = sqliteFile(dataDir);
+  if (existsSync(current)) {
+    const kept = newBackupPath(dataDir, "before-restore", Date.now());
+    await mkdir(backupsDir(dataDir), { recursive: true, mode: 0o700 });
+    await rename(current, kept);
+    // After a crash, the latest writes are still in the log beside it.
+    if (existsSync(`${current}-wal`)) await rename(`${current}-wal`, `${kept}-wal`);
+    console.log(`The database that was there is kept as ${kept}`);
+  }
+  await removeSqlite(current);
+  await rename(draft, current);
+}

@@ -1,0 +1,57 @@
+import { backUpBeforeUpgrade, startDailyBackups } from "../backups/automatic";
+import { loadConfig, type Config, type Env } from "../config";
+import { sqliteFile } from "../db/database";
+import { acceptedStores } from "../features/store/receipts/receipts";
+import { createLog } from "../log";
+import { WEB_DIR } from "../paths";
+import { startServer } from "../server";
+import { readPage } from "../web/web.routes";
+import { claim, describeStorage, joinServers, open } from "./storage";
+
+const STOP_WITHIN_MS = 25_000;
+const RECEIPTS = { local: "local ones, which are free", apple: "Apple's", google: "Google's" };
+
+export async function serve(env: Env): Promise<void> {
+  const config = loadConfig(env);
+  const clock = (): number => Date.now();
+  const log = createLog();
+  const embedded = !config.databaseUrl;
+
+  const db = embedded ? await claim(config).then(() => open(config)) : await joinServers(config);
+  const saved = embedded && (await backUpBeforeUpgrade(db, config.dataDir, clock()));
+  if (saved) console.log(`Upgrading ${sqliteFile(config.dataDir)}. The old one is saved as ${saved}`);
+  const server = await startServer(config, { db, clock, log });
+  const backups = embedded ? startDailyBackups(config.dataDir, clock, log) : null;
+
+  // npm and the terminal each pass Ctrl-C on, so a second signal is no call for haste.
+  const stopRequested = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+  console.log(startUpLines(config, server.url).join("\n"));
+  await stopRequested;
+
+  console.log("Stopping once the requests in progress are answered.");
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
+  await Promise.all([server.close(), backups?.stop()]);
+  await db.destroy();
+  process.exit(0);
+}
+
+function startUpLines(config: Config, url: string): string[] {
+  const receipts = acceptedStores(config).map((store) => RECEIPTS[store]);
+  const lines = [
+    `Step Challenge League is at ${url}${config.publicUrl ? `, public as ${config.publicUrl}` : ""}`,
+    `Data is in ${describeStorage(config)}.`,
+    config.smtpUrl
+      ? `Sign-in codes are mailed through ${new URL(config.smtpUrl).host} (SMTP_URL).`
+      : "Sign-in codes are printed here, in this terminal. Set SMTP_URL to mail them.",
+    `Receipts accepted (BILLING=${config.billing}): ${receipts.join(", ") || "none, until an app store is set up"}.`,
+  ];
+  const warnings = [
+    !readPage(WEB_DIR) && "The web app is not built, so only the API is served. Run npm run build.",
+    !config.rateLimits && "Rate limits are off (RATE_LIMITS=off).",
+    config.secret.length < 16 && "SECRET is short. Make one with: openssl rand -hex 32",
+    config.publicUrl?.startsWith("https:") &&
+      !config.trustProxy &&
+      "TRUST_PROXY is not set, so all visitors share the proxy's rate limits.",
+  ];
+  return [...lines, ...warnings.filter((warning) => typeof warning === "string")];
+}

@@ -1,0 +1,83 @@
+import { createHmac } from "node:crypto";
+import { existsSync, mkdirSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { sql } from "kysely";
+import type { Config, Storage } from "../config";
+import { openDatabase, openPostgres, sqliteFile, type Db } from "../db/database";
+import { blaming, OperatorError } from "../lib/operatorError";
+
+const SERVER_NAME = "step-league server";
+
+/** Fit to print: it holds no password. */
+export function describeStorage({ databaseUrl, dataDir }: Storage): string {
+  if (!databaseUrl) return resolve(sqliteFile(dataDir));
+  return `PostgreSQL at ${databaseUrl.replace(/^\w+:\/\/(.*@)?|\?.*$/g, "")}`;
+}
+
+/** Opens the database and proves that it answers. */
+export function open(
+  storage: Storage,
+  setting = storage.databaseUrl ? "DATABASE_URL" : "DATA_DIR",
+): Promise<Db> {
+  return openDatabase(storage)
+    .then(answering)
+    .catch(blaming(`${setting} leads to no usable database`));
+}
+
+/** For reading from: a mistyped DATA_DIR must not pass for an empty league. */
+export async function openExisting(storage: Storage): Promise<Db> {
+  if (!storage.databaseUrl && !existsSync(sqliteFile(storage.dataDir))) {
+    throw new OperatorError(`There is no database at ${describeStorage(storage)}. Check DATA_DIR.`);
+  }
+  return open(storage);
+}
+
+/** Keeps every other server and restore away from the embedded database until this process ends. */
+export async function claim({ dataDir }: Storage): Promise<void> {
+  const { lockUntilExit } = await import("../db/sqliteFiles");
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    if (lockUntilExit(join(dataDir, "league.lock"))) return;
+  } catch (error) {
+    blaming("DATA_DIR can't be written")(error);
+  }
+  throw new OperatorError(
+    `Another step-league is using DATA_DIR (${resolve(dataDir)}). Stop it first. ` +
+      "To run several servers, give them one PostgreSQL database as DATABASE_URL.",
+  );
+}
+
+/**
+ * Connects as one of a PostgreSQL database's servers. Each names its connections after its secret,
+ * because a code mailed by a server with another secret would be refused here as wrong.
+ */
+export async function joinServers({ databaseUrl = "", secret }: Config): Promise<Db> {
+  const name = `${SERVER_NAME} ${createHmac("sha256", secret).update(SERVER_NAME).digest("hex").slice(0, 8)}`;
+  const db = await openPostgres(databaseUrl, name)
+    .then(answering)
+    .catch(blaming("DATABASE_URL leads to no usable database"));
+  if ((await runningServers(db)).some((other) => other !== name)) {
+    throw new OperatorError(
+      "SECRET differs from that of another server on this database. Give them all the same SECRET; " +
+        "to change it, stop them all first.",
+    );
+  }
+  return db;
+}
+
+export async function refuseIfServed(postgres: Db): Promise<void> {
+  if ((await runningServers(postgres)).length > 0) {
+    throw new OperatorError("A step-league server is using that PostgreSQL database. Stop it first.");
+  }
+}
+
+async function runningServers(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`select distinct application_name as name from pg_stat_activity
+    where datname = current_database() and starts_with(application_name, ${SERVER_NAME})`.execute(db);
+  return rows.map((row) => row.name);
+}
+
+async function answering(db: Db): Promise<Db> {
+  await sql`select 1`.execute(db);
+  return db;
+}

@@ -1,0 +1,5 @@
+import { join } from "node:path";
+
+// This file is one folder below apps/server, as the bundle is, so these hold in a checkout and once installed.
+
+export const WEB_DIR = join(import.meta.dirname, "../../mobile/dist");
