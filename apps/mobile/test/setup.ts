@@ -22,3 +22,6 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
   };
 });
+jest.mock("@kingstinct/react-native-healthkit", () => require("./fakes/healthKit"));
+jest.mock("react-native-health-connect", () => require("./fakes/healthConnect"));
+jest.mock("expo-notifications", () => require("./fakes/expoNotifications"));

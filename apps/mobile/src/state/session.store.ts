@@ -32,6 +32,10 @@ export async function sessionToken(): Promise<string | null> {
   return token;
 }
 
+export function isSignedInAs(userId: string): boolean {
+  return useSession.getState().user?.id === userId;
+}
+
 /** Reads storage once, however often it is called. */
 export function restoreSession(): Promise<void> {
   restoring ??= AsyncStorage.getItem(USER_KEY)
@@ -51,7 +55,7 @@ export async function startSession(session: Session): Promise<void> {
 
 /** Keeps the server's latest word on the signed-in user. */
 export function setUser(user: User): void {
-  if (useSession.getState().user?.id !== user.id) return;
+  if (!isSignedInAs(user.id)) return;
   useSession.setState({ user });
   void AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }

@@ -26,10 +26,11 @@ export interface Warning {
 export interface WarningInput {
   leagues: readonly MyLeague[];
   zone: string;
-  /** The phone's own count for a date, delivered or not. */
-  walkedOn(date: string): number;
-  /** The server has the date's count as it stood after the date ended. */
-  isComplete(date: string): boolean;
+  /**
+   * What the phone knows of a date, which may be newer than `leagues`. It is `complete` once the
+   * server has its count as it stood after the date ended.
+   */
+  onPhone(date: string): { walked: number; delivered: number; complete: boolean };
 }
 
 const HOUR_MS = 3_600_000;
@@ -67,24 +68,24 @@ function slotsOf({ league, me }: MyLeague, input: WarningInput): Slot[] {
   if (me?.status !== "in" || league.state === "finished") return [];
   if (league.state === "lobby") {
     const date = league.startDate;
-    const short = stepsShort(input.walkedOn(date), goalOn(league, 1), 1);
+    const short = stepsShort(input.onPhone(date).walked, goalOn(league, 1), 1);
     return eveningSlot({ league: league.name, date, short, outlook: null, closesAt: null }, input.zone);
   }
   const unopened = me.comingDays.map((day) => ({ ...day, steps: 0, unitSteps: 0, outlook: null }));
   return [...me.openDays, ...unopened].flatMap((day: Omit<MyDay, "syncedAt">) => {
     const closesAt = Date.parse(day.closesAt);
-    const riskAt = (unitSteps: number): Risk => ({
+    const riskAt = (ownSteps: number): Risk => ({
       league: league.name,
       date: day.date,
-      short: stepsShort(unitSteps, day.goal, me.unitSize),
+      short: stepsShort(day.unitSteps + Math.max(0, ownSteps - day.steps), day.goal, me.unitSize),
       outlook: day.outlook,
       closesAt,
     });
     // Undelivered steps need no more walking, but they save nobody until the server has them.
-    const undelivered = Math.max(0, input.walkedOn(day.date) - day.steps);
+    const { walked, delivered } = input.onPhone(day.date);
     return [
-      ...eveningSlot(riskAt(day.unitSteps + undelivered), input.zone),
-      ...closeSlot(riskAt(day.unitSteps), closesAt - NOTICE_MS, input),
+      ...eveningSlot(riskAt(walked), input.zone),
+      ...closeSlot(riskAt(delivered), closesAt - NOTICE_MS, input),
     ];
   });
 }
@@ -97,11 +98,11 @@ function eveningSlot(risk: Risk, zone: string): Slot[] {
     : [];
 }
 
-function closeSlot(risk: Risk, latest: number, { zone, isComplete }: WarningInput): Slot[] {
+function closeSlot(risk: Risk, latest: number, { zone, onPhone }: WarningInput): Slot[] {
   const nextDate = addDays(risk.date, 1);
   if (latest >= phoneHour(zone, nextDate, FIRST_WAKING_HOUR)) {
     const at = Math.min(latest, phoneHour(zone, nextDate, MORNING_HOUR));
-    const needed = risk.short > 0 || !isComplete(risk.date);
+    const needed = risk.short > 0 || !onPhone(risk.date).complete;
     return needed ? [{ kind: "closeWarning", name: `${risk.date} morning`, at, risk }] : [];
   }
   // A league far to the east closes while this player sleeps, so the warning comes before bed.

@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import type { ZodType } from "zod";
 import { randomId } from "@/shared/platform/randomId";
-import { endSession, onSignOut, sessionToken } from "@/state/session.store";
+import { endSession, isSignedInAs, onSignOut, sessionToken } from "@/state/session.store";
 import { ApiError } from "./ApiError";
 import { http, send } from "./transport";
 
@@ -10,6 +10,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** For the public routes: no token is sent. */
   anonymous?: boolean;
+  /** For work that belongs to one account: the call is refused once anyone else is signed in. */
+  asUser?: string;
   /** False for callers that keep their own queue. */
   retry?: boolean;
   /** A POST gets a new key unless it is given the key of an earlier try. */
@@ -25,7 +27,7 @@ onSignOut(() => keptAnswers.clear());
 
 async function call(request: AxiosRequestConfig, options: CallOptions): Promise<AxiosResponse> {
   const { params, signal, anonymous = false, retry = true } = options;
-  const token = anonymous ? null : await requireToken();
+  const token = anonymous ? null : await requireToken(options.asUser);
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   try {
     return await send({ ...request, headers, params, signal }, retry);
@@ -38,13 +40,13 @@ async function call(request: AxiosRequestConfig, options: CallOptions): Promise<
   }
 }
 
-async function requireToken(): Promise<string> {
+async function requireToken(asUser?: string): Promise<string> {
   // A locked iPhone can refuse the keychain. Calling without the token would sign the player out.
   const token = await sessionToken().catch(() => {
     throw new ApiError({ status: 0, code: "PHONE_LOCKED", message: "Unlock your phone and try again." });
   });
-  if (token) return token;
-  void endSession("expired");
+  if (token && (!asUser || isSignedInAs(asUser))) return token;
+  if (!token) void endSession("expired");
   throw new ApiError({ status: 401, code: "UNAUTHORIZED", message: "Sign in to continue." });
 }
 

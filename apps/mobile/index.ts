@@ -1,0 +1,3 @@
+import "expo-router/entry";
+// Routes load only once a screen is shown, and a background wake shows none.
+import "./src/features/steps/services/backgroundSync";

@@ -1,0 +1,1 @@
+export { StepAccessScreen as default } from "@/features/steps/components/StepAccessScreen";

@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { TONES } from "@/shared/components/feedback/tones";
+import { Screen } from "@/shared/components/layout/Screen";
+import { Section } from "@/shared/components/layout/Section";
+import { Button } from "@/shared/components/ui/Button";
+import { ListRow } from "@/shared/components/ui/ListRow";
+import { RowGroup } from "@/shared/components/ui/RowGroup";
+import { routes } from "@/shared/config/routes";
+import { useSyncStore } from "@/state/sync.store";
+import { useStatusLine } from "../hooks/useStatusLine";
+import { syncSteps } from "../services/syncSteps";
+import { canRead } from "../types/health";
+import { HealthAccessCard } from "./HealthAccessCard";
+import { WarningAccess } from "./WarningAccess";
+
+export function StepAccessScreen(): ReactElement {
+  const { report, syncing } = useSyncStore();
+  const { tone, title, detail } = useStatusLine();
+  const isReading = report?.access && canRead(report.access) && report.reading !== "noSteps";
+  return (
+    <Screen title="Step sync" back={routes.home} onRefresh={syncSteps}>
+      <HealthAccessCard />
+      {isReading && (
+        <RowGroup>
+          <ListRow
+            icon={TONES[tone].icon}
+            color={TONES[tone].color}
+            title={title}
+            subtitle={detail}
+            trailing={
+              <Button label="Sync now" variant="secondary" compact loading={syncing} onPress={syncSteps} />
+            }
+          />
+        </RowGroup>
+      )}
+      <WarningAccess />
+      <Section title="How steps count">
+        <RowGroup>
+          <ListRow
+            icon="time-outline"
+            title="They must arrive before the close"
+            subtitle="A day closes at 12:00 the next day in the league's time zone. Steps walked offline are sent when you reconnect."
+          />
+          <ListRow
+            icon="watch-outline"
+            title="Phone and watch count once"
+            subtitle="If your watch is behind, open its own app first, then sync here."
+          />
+          <ListRow
+            icon="create-outline"
+            title="Typed steps don't count"
+            subtitle="So your health app may show a higher number than your league does."
+          />
+          <ListRow
+            icon="airplane-outline"
+            title="Travel loses nothing"
+            subtitle="A day ends at midnight where you started it, and the next begins right there."
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Privacy"
+            subtitle="What is sent, and who can see it."
+            onPress={() => router.push(routes.privacy)}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Home } from "@step-league/core";
+import { useQuery } from "@tanstack/react-query";
+import { homeQuery } from "@/features/home/api/home.api";
+import { useNow } from "@/shared/hooks/useNow";
+import { useSyncStore } from "@/state/sync.store";
+import { statusLine, type StatusLine } from "../services/statusLine";
+
+function lastSyncIn({ leagues }: Home): number | null {
+  const days = leagues.flatMap(({ me }) => me?.openDays ?? []);
+  return Math.max(0, ...days.map(({ syncedAt }) => (syncedAt ? Date.parse(syncedAt) : 0))) || null;
+}
+
+export function useStatusLine(): StatusLine {
+  const report = useSyncStore((sync) => sync.report);
+  const { data: serverSyncedAt = null } = useQuery({ ...homeQuery, select: lastSyncIn, staleTime: 60_000 });
+  return statusLine(report, serverSyncedAt, useNow());
+}

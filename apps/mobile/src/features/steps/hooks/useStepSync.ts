@@ -1,0 +1,37 @@
+import { onlineManager, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { homeQuery } from "@/features/home/api/home.api";
+import { changeProfile } from "@/features/profile/api/profile.api";
+import { useNotificationsStore } from "@/state/notifications.store";
+import { useSession } from "@/state/session.store";
+import { useSyncStore } from "@/state/sync.store";
+import { phoneSync } from "../services/phoneSync";
+import { syncSteps } from "../services/syncSteps";
+import { useSyncOnReturn } from "./useSyncOnReturn";
+
+/** Syncs on opening, on returning and on reconnecting, and keeps the warnings true. */
+export function useStepSync(): void {
+  const userId = useSession((session) => session.user?.id);
+  const { data: home } = useQuery({ ...homeQuery, enabled: false });
+  const toggles = useNotificationsStore();
+  const hasHealthStore = useSyncStore(({ report }) => report !== null && report.access !== "unsupported");
+
+  useSyncOnReturn();
+  useEffect(() => onlineManager.subscribe((online) => online && void syncSteps()), []);
+
+  useEffect(() => {
+    if (userId && hasHealthStore) phoneSync.warn(userId).catch(console.warn);
+  }, [userId, hasHealthStore, home, toggles]);
+
+  useHealthLinked();
+}
+
+/** Tells the server once a phone has shown steps, however access came to be allowed. */
+function useHealthLinked(): void {
+  const linked = useSession((session) => session.user?.healthLinked);
+  const readAt = useSyncStore(({ report }) => (report?.reading === "read" ? report.at : null));
+  useEffect(() => {
+    // If this fails, the next sync brings it up again.
+    if (linked === false && readAt !== null) changeProfile({ healthLinked: true }).catch(() => {});
+  }, [linked, readAt]);
+}

@@ -1,0 +1,143 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { AppState, Linking, Platform } from "react-native";
+import { health, newHealthData, type Walk } from "../../../../../test/fakes/healthData";
+import type { LedgerDay } from "../ledger";
+import { readDays } from "../readDays";
+import { healthStore } from "./healthStore";
+
+// Jest runs this twice, on the HealthKit adapter and on the Health Connect one.
+
+const isIos = Platform.OS === "ios";
+const HOUR = 3_600_000;
+const from = Date.parse("2027-02-08T00:00Z");
+const to = from + 24 * HOUR;
+
+const walk = (steps: number, startHour: number, endHour: number, more: Partial<Walk> = {}): Walk => ({
+  start: from + startHour * HOUR,
+  end: from + endHour * HOUR,
+  steps,
+  device: "phone",
+  ...more,
+});
+const watch = { device: "watch" } as const;
+const typed = { device: null, typed: true };
+
+async function read(walks: Walk[], window = { from, to }) {
+  health.data.walks = walks;
+  await healthStore.requestAccess();
+  const day: LedgerDay = { date: "2027-02-08", ...window };
+  return { outcome: await readDays(healthStore, [day], from + 12 * HOUR), ...day };
+}
+
+beforeEach(async () => {
+  health.data = newHealthData();
+  AppState.currentState = "active";
+  await AsyncStorage.clear();
+});
+
+// prettier-ignore
+test.each<[string, Walk[], number, string]>([
+  ["phone and watch on one walk", [walk(3000, 9, 9.5), walk(3100, 9, 9.5, watch), walk(500, 12, 12, typed)], 3100, "watch"],
+  ["one app that writes for both", [walk(3000, 9, 10, { app: "x" }), walk(3100, 9, 10, { app: "x", ...watch }), walk(5000, 12, 13, typed)], 3100, "watch"],
+  ["watch, then phone", [walk(2500, 8, 9, watch), walk(4000, 14, 15)], 6500, "phone"],
+  ["records of unknown method and device", [walk(4200, 8, 9, { device: null }), walk(800, 10, 11, { device: null }), walk(6000, 15, 16, typed)], 5000, "other"],
+  ["a day-long record read at noon", [walk(8000, 0, 23.98)], 8000, "phone"],
+  ["a walk that began before midnight", [walk(1000, -0.5, 0.5), walk(900, 12, 13, typed)], 500, "phone"],
+  ["typed steps that began before midnight", [walk(3000, 9, 10), walk(20_000, -5, 5, typed)], 3000, "phone"],
+  ["typed steps that began days before", [walk(3000, 9, 10), walk(80_000, -75, 5, typed)], 3000, "phone"],
+])("%s", async (_, walks, steps, source) => {
+  expect((await read(walks)).count).toMatchObject({ steps, source });
+});
+
+test("the last hour of a 25-hour day counts", async () => {
+  const berlin = { from, to: from + 25 * HOUR };
+  expect((await read([walk(4700, 9, 22), walk(400, 24.5, 24.6)], berlin)).count?.steps).toBe(5100);
+});
+
+test("every record is read, past the first page", async () => {
+  const walks = Array.from({ length: 1200 }, (_, minute) => walk(5, minute / 60, (minute + 0.5) / 60));
+  expect((await read(walks)).count?.steps).toBe(6000);
+  expect(health.data.calls.filter((call) => call === "page")).toHaveLength(isIos ? 0 : 2);
+});
+
+test.each<[Partial<Walk>, string, string]>([
+  [{}, "iPhone", "Health Connect"],
+  [watch, "Apple Watch", "Health Connect"],
+  [{ app: "com.sec.android.app.shealth" }, "Samsung Health", "Samsung Health"],
+  [{ app: "com.garmin.connect.mobile", ...watch }, "Garmin Connect", "Garmin Connect"],
+  [{ app: "com.sample.steps", device: null }, "Apple Health", "Health Connect"],
+])("%j is named after a product, never the device", async (origin, onIos, onAndroid) => {
+  expect((await read([walk(100, 9, 10, origin)])).count?.sourceName).toBe(isIos ? onIos : onAndroid);
+});
+
+test("a store with only typed steps has no steps", async () => {
+  expect(await read([walk(9000, 9, 10, typed)])).toEqual({
+    outcome: "noSteps",
+    date: "2027-02-08",
+    from,
+    to,
+  });
+});
+
+test("an empty day in a week with steps is read, and sends nothing", async () => {
+  const day = await read([walk(100, -72, -71)]);
+  expect([day.outcome, day.readAt, day.queued]).toEqual(["read", from + 12 * HOUR, undefined]);
+});
+
+test("a failed read queues nothing", async () => {
+  health.data.failure = new Error("IO_EXCEPTION");
+  expect(await read([walk(100, 9, 10)])).toEqual({ outcome: "unreadable", date: "2027-02-08", from, to });
+});
+
+test("only the reading of steps is asked for", async () => {
+  expect(await healthStore.access()).toBe("notAsked");
+  await healthStore.requestAccess();
+  expect(await healthStore.access()).toBe("granted");
+  expect(health.data.calls).toEqual([
+    isIos
+      ? 'request {"toRead":["HKQuantityTypeIdentifierStepCount"]}'
+      : 'request [{"accessType":"read","recordType":"Steps"},{"accessType":"read","recordType":"BackgroundAccessPermission"}]',
+  ]);
+});
+
+test("a device with no health store is unsupported", async () => {
+  health.data.availability = "none";
+  expect(await healthStore.access()).toBe("unsupported");
+});
+
+if (isIos) {
+  test("a denial shows as a week without steps, and no day counts as read", async () => {
+    health.data.allows.steps = false;
+    expect(await read([walk(100, 9, 10)])).toEqual({ outcome: "noSteps", date: "2027-02-08", from, to });
+  });
+
+  test("a locked phone is not queried", async () => {
+    health.data.locked = true;
+    expect((await read([walk(100, 9, 10)])).outcome).toBe("unreadable");
+    expect(health.data.calls).not.toContain("query");
+  });
+} else {
+  test("a denial leads to Health Connect's settings", async () => {
+    health.data.allows.steps = false;
+    await healthStore.requestAccess();
+    expect(await healthStore.access()).toBe("denied");
+    await healthStore.openSettings();
+    expect(health.data.calls).toContain("settings");
+  });
+
+  test("a missing or outdated Health Connect leads to its install", async () => {
+    health.data.availability = "outdated";
+    expect(await healthStore.access()).toBe("needsInstall");
+    await healthStore.openSettings();
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      expect.stringContaining("com.google.android.apps.healthdata"),
+    );
+  });
+
+  test("without background access, a background read is not taken for an empty day", async () => {
+    Object.assign(health.data, { inBackground: true, allows: { steps: true, background: false } });
+    AppState.currentState = "background";
+    expect((await read([walk(100, 9, 10)])).outcome).toBe("unreadable");
+    expect(await healthStore.access()).toBe("foregroundOnly");
+  });
+}

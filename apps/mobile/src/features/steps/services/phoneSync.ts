@@ -1,0 +1,39 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Home } from "@step-league/core";
+import { queryClient } from "@/shared/api/queryClient";
+import { queryKeys } from "@/shared/api/queryKeys";
+import { notifier } from "@/shared/notifications";
+import { deviceZone } from "@/shared/platform/deviceZone";
+import { useNotificationsStore } from "@/state/notifications.store";
+import { isSignedInAs, onSignOut } from "@/state/session.store";
+import { fetchHome, putSteps } from "../api/steps.api";
+import { healthStore } from "./health/healthStore";
+import { createStepSync } from "./stepSync";
+
+/** The sync engine on this device's storage, health store, clock and connection. */
+export const phoneSync = createStepSync({
+  storage: AsyncStorage,
+  health: healthStore,
+  notifier,
+  now: () => Date.now(),
+  zone: deviceZone,
+  wantsWarning: (kind) => useNotificationsStore.getState()[kind],
+  putSteps,
+  async fetchLeagues(userId) {
+    const home = await fetchHome(userId);
+    if (isSignedInAs(userId)) {
+      queryClient.setQueryData(queryKeys.home, home);
+      // A fetch that began before the upload would put the older steps back.
+      void queryClient.refetchQueries({ queryKey: queryKeys.home, fetchStatus: "fetching" });
+    }
+    return home.leagues;
+  },
+  knownLeagues: (userId) =>
+    isSignedInAs(userId) ? queryClient.getQueryData<Home>(queryKeys.home)?.leagues : undefined,
+});
+
+// An expired session keeps its warnings: they are what brings the player back to sign in.
+// Signing out doesn't wait, because a sync may be ahead in the line.
+onSignOut((reason) => {
+  if (reason === "chosen") phoneSync.cancelWarnings().catch(console.warn);
+});

@@ -1,0 +1,51 @@
+import type { Tone } from "@/shared/components/feedback/tones";
+import { formatAgo } from "@/shared/format/dates";
+import { plural } from "@/shared/format/numbers";
+import { canRead } from "../types/health";
+import type { SyncReport } from "../types/report";
+import { ACCESS_HELP, accessState } from "./accessHelp";
+
+export interface StatusLine {
+  tone: Tone;
+  title: string;
+  detail: string;
+}
+
+/** Whether the server has the player's latest steps. `serverSyncedAt` is from any of their devices. */
+export function statusLine(
+  report: SyncReport | null,
+  serverSyncedAt: number | null,
+  now: number,
+): StatusLine {
+  const syncedAt = Math.max(report?.sentAt ?? 0, serverSyncedAt ?? 0);
+  const lastSync = syncedAt ? `Last synced ${formatAgo(syncedAt, now)}` : "Nothing synced yet";
+  if (!report) return { tone: "info", title: "Checking your steps", detail: lastSync };
+
+  const state = accessState(report);
+  if (state === "unsupported") return { tone: "info", title: ACCESS_HELP[state].title, detail: lastSync };
+  if (state && (state === "noSteps" || !canRead(state))) {
+    return {
+      tone: "danger",
+      title: ACCESS_HELP[state].title,
+      detail: "You can't compete until this is fixed",
+    };
+  }
+  if (report.unsentSteps > 0) {
+    const title = `${plural(report.unsentSteps, "step")} waiting to be sent`;
+    return { tone: "warning", title, detail: lastSync };
+  }
+  if (report.refused) {
+    return {
+      tone: "danger",
+      title: "The server refused a day's steps",
+      detail: "Check your phone's date and time",
+    };
+  }
+  if (!report.upToDate) return { tone: "warning", title: "Couldn't read your steps", detail: lastSync };
+  const checked = `Checked ${formatAgo(report.at, now)}`;
+  return {
+    tone: "success",
+    title: "Your steps are up to date",
+    detail: state === "foregroundOnly" ? `${checked}. Background sync is off` : checked,
+  };
+}

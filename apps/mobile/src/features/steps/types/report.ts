@@ -1,0 +1,23 @@
+import type { HealthAccess } from "./health";
+
+/** How a sync went. */
+export interface SyncReport {
+  userId: string;
+  at: number;
+  /** Null when the health store would not say. */
+  access: HealthAccess | null;
+  /** "noSteps" is a week without any, which is how iOS shows a denial. */
+  reading: "read" | "unreadable" | "noSteps";
+  /** The date that steps now go to, which after a flight may not be the calendar's. */
+  today: { date: string; steps: number } | null;
+  /** Steps that the phone has and the server may not. */
+  unsentSteps: number;
+  /** The server would not take a count. */
+  refused: boolean;
+  /** When the server last confirmed an upload from this phone. */
+  sentAt: number | null;
+  /** Every date was just read, and the server has them all. */
+  upToDate: boolean;
+  /** When to try again, if anything is left to do that waiting could mend. */
+  retryInMs: number | null;
+}

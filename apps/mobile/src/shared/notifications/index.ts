@@ -1,0 +1,2 @@
+export { askToNotify, notificationAccess, notifier } from "./notifier";
+export type { NotificationAccess, Notifier } from "./types";

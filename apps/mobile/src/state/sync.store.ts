@@ -1,0 +1,11 @@
+import { create } from "zustand";
+import type { SyncReport } from "@/features/steps/types/report";
+import { onSignOut } from "./session.store";
+
+/** The signed-in account's latest sync on this device. */
+export const useSyncStore = create<{ report: SyncReport | null; syncing: boolean }>(() => ({
+  report: null,
+  syncing: false,
+}));
+
+onSignOut(() => useSyncStore.setState({ report: null }));
