@@ -1,12 +1,13 @@
 import { planWarnings, type MyLeague, type StepUpload, type Warning } from "@step-league/core";
 import type { Notifier } from "@/shared/notifications";
+import { createSchedule } from "@/shared/notifications/schedule";
+import { loadValue, saveValue, type KeyValueStorage } from "@/shared/platform/savedValue";
+import { takeTurns } from "@/shared/platform/takeTurns";
 import { canRead, type HealthStore } from "../types/health";
 import type { SyncReport } from "../types/report";
 import { dayAt, daysUpTo, isComplete, isSettled, ledgerSchema, unsentSteps, type Ledger } from "./ledger";
 import { readDays } from "./readDays";
-import { loadValue, saveValue, type KeyValueStorage } from "@/shared/platform/savedValue";
 import { pauseLeft, sendQueue } from "./uploadQueue";
-import { createWarningSchedule } from "./warningSchedule";
 import { warningText } from "./warningText";
 
 /** All that syncing needs of the world. */
@@ -30,28 +31,26 @@ export interface StepSync {
   sync(userId: string, since?: string): Promise<SyncReport>;
   /** Brings the warnings in line with the known leagues. */
   warn(userId: string): Promise<void>;
-  cancelWarnings(): Promise<void>;
+  cancelWarnings(): Promise<unknown>;
   /** Erases an account's counts from this phone. */
   forget(userId: string): Promise<void>;
 }
 
 const FIRST_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 5 * 60_000;
+/** Over a week's worth. With six walk reminders it stays far below the 64 that iOS keeps. */
+const MAX_WARNINGS = 24;
+/** Android may fire an inexact alarm this late. */
+const LATEST_ALARM_MS = 3_600_000;
 
 const ledgerKey = (userId: string): string => `steps:${userId}`;
 
 export function createStepSync(phone: Phone): StepSync {
   const { storage, health, now } = phone;
-  const setWarnings = createWarningSchedule(phone.notifier, storage);
+  const setWarnings = createSchedule(phone.notifier, storage, "scheduled-warnings");
+  const inTurn = takeTurns();
   const ledgers = new Map<string, Ledger>();
   let failures = 0;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
 
   async function ledgerOf(userId: string): Promise<Ledger> {
     const ledger = ledgers.get(userId) ??
@@ -134,7 +133,8 @@ export function createStepSync(phone: Phone): StepSync {
       },
     });
     const messages = warnings
-      .filter(({ kind }) => phone.wantsWarning(kind))
+      .filter(({ kind, at }) => phone.wantsWarning(kind) && at > now() - LATEST_ALARM_MS)
+      .slice(0, MAX_WARNINGS)
       .map((warning) => ({
         at: warning.at,
         body: warningText(warning, days.get(warning.risks[0].date), zone),
