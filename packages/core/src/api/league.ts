@@ -27,11 +27,12 @@ export const leagueSchema = z.object({
 });
 export type League = z.infer<typeof leagueSchema>;
 
-export const unitNameField = textField("Unit name", 1, 60);
+export const NAME_LENGTH = [1, 60] as const;
+export const unitNameField = textField("Unit name", ...NAME_LENGTH);
 
 /** What a host chooses. A preset stands for the three goal fields. */
 export const leagueSettingsSchema = z.object({
-  name: textField("League name", 1, 60),
+  name: textField("League name", ...NAME_LENGTH),
   mode: modeSchema,
   startDate: dateField("Start date"),
   timezone: zoneField,

@@ -65,7 +65,11 @@ export function shownDay(league: LeagueProgress, now: number, viewerZone: string
 
 /** Day 1 for a league started now: a start date that has passed becomes tomorrow. */
 export function firstDateIfStarted(league: LeagueDates, now: number): string {
-  const today = dateIn(league.timezone, now);
+  return firstDateAsOf(league, dateIn(league.timezone, now));
+}
+
+/** The same for a phone, which learns the date in the league's zone from the server. */
+export function firstDateAsOf(league: Pick<League, "startDate">, today: string): string {
   return league.startDate < today ? addDays(today, 1) : league.startDate;
 }
 

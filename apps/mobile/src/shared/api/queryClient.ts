@@ -1,5 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 import { onSignOut } from "@/state/session.store";
+import { queryKeys } from "./queryKeys";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -11,3 +12,9 @@ export const queryClient = new QueryClient({
 });
 
 onSignOut(() => queryClient.clear());
+
+/** After a change to a league. Resolves once its open screens are fresh. */
+export async function refreshLeague(id: string): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.home });
+  await queryClient.invalidateQueries({ queryKey: queryKeys.league(id) });
+}

@@ -5,7 +5,7 @@ import { ApiError, messageOf } from "@/shared/api/ApiError";
 
 interface FormOptions<Values, Parsed> {
   /** One of core's schemas, so the form and the server refuse the same things. */
-  schema: ZodType<Parsed>;
+  schema: ZodType<Parsed> | ((values: Values) => ZodType<Parsed>);
   initialValues: Values;
   onSubmit: (parsed: Parsed) => Promise<unknown>;
 }
@@ -19,6 +19,8 @@ export interface Form<Values> {
   /** A failure that belongs to no one field. */
   failure: string | undefined;
   errorOf: (name: FieldName<Values>) => string | undefined;
+  /** The first error shown, for a long form whose field may be out of sight. */
+  firstError: string | undefined;
   /** Props for a TextField. */
   field: (name: FieldName<Values>) => { value: string; onChangeText: (text: string) => void; error?: string };
   set: (change: Partial<Values>) => void;
@@ -31,17 +33,18 @@ export function useForm<Values extends object, Parsed>({
   initialValues,
   onSubmit,
 }: FormOptions<Values, Parsed>): Form<Values> {
+  const schemaFor = typeof schema === "function" ? schema : () => schema;
   const formik = useFormik<Values>({
     initialValues,
     validate(values) {
-      const issues = schema.safeParse(values).error?.issues ?? [];
+      const issues = schemaFor(values).safeParse(values).error?.issues ?? [];
       const firstLast = issues.map(({ path, message }) => [path[0], message]).reverse();
       return Object.fromEntries(firstLast) as FormikErrors<Values>;
     },
     async onSubmit(values, { setFieldError, setStatus }) {
       setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values));
+        await onSubmit(schemaFor(values).parse(values));
       } catch (error) {
         if (error instanceof ApiError && error.field && error.field in values) {
           setFieldError(error.field, error.message);
@@ -72,6 +75,7 @@ export function useForm<Values extends object, Parsed>({
     submitting: formik.isSubmitting,
     failure: formik.status as string | undefined,
     errorOf,
+    firstError: (Object.keys(formik.values) as FieldName<Values>[]).map(errorOf).find(Boolean),
     field: (name) => ({
       value: String(formik.values[name] ?? ""),
       onChangeText: (text) => set({ [name]: text } as Partial<Values>),

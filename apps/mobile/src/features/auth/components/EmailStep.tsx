@@ -1,9 +1,12 @@
 import { requestCodeSchema } from "@step-league/core";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { hasCode } from "@/shared/api/ApiError";
 import { Notice } from "@/shared/components/feedback/Notice";
 import { Button } from "@/shared/components/ui/Button";
+import { Text } from "@/shared/components/ui/Text";
 import { TextField } from "@/shared/components/ui/TextField";
+import { routes } from "@/shared/config/routes";
 import { useForm } from "@/shared/hooks/useForm";
 import { useSession } from "@/state/session.store";
 import { requestCode } from "../api/auth.api";
@@ -52,6 +55,15 @@ export function EmailStep({ initialEmail, invited, onSent }: EmailStepProps): Re
             variant="ghost"
             onPress={() => setWatching(true)}
           />
+          <Text
+            role="link"
+            variant="small"
+            color="link"
+            className="self-center px-4 py-3"
+            onPress={() => router.push(routes.privacy)}
+          >
+            Privacy
+          </Text>
           {watching && <WatchSheet onClose={() => setWatching(false)} />}
         </>
       }
@@ -61,7 +73,7 @@ export function EmailStep({ initialEmail, invited, onSent }: EmailStepProps): Re
       <TextField
         {...form.field("email")}
         label="E-mail"
-        hint="Sign in or sign up with a six-digit code. No password."
+        hint="New or returning, we mail you a code."
         icon="mail-outline"
         placeholder="name@example.com"
         inputMode="email"

@@ -1,13 +1,108 @@
-import type { ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { JoinSheet } from "@/features/join/components/JoinSheet";
+import { EmptyState } from "@/shared/components/feedback/EmptyState";
+import { QueryView } from "@/shared/components/feedback/QueryView";
+import { Skeleton } from "@/shared/components/feedback/Skeleton";
 import { Screen } from "@/shared/components/layout/Screen";
-import { Text } from "@/shared/components/ui/Text";
-import { useSession } from "@/state/session.store";
+import { Button } from "@/shared/components/ui/Button";
+import { routes } from "@/shared/config/routes";
+import { localDate } from "@/shared/format/dates";
+import { useNow } from "@/shared/hooks/useNow";
+import { homeQuery } from "../api/home.api";
+import { HomeHeader } from "./HomeHeader";
+import { LeagueList } from "./LeagueList";
+import { QuickAction } from "./QuickAction";
+import { RematchOffer } from "./RematchOffer";
+
+const REFRESH_MS = 30_000;
 
 export function HomeScreen(): ReactElement {
-  const name = useSession((session) => session.user?.displayName);
+  const home = useQuery({ ...homeQuery, refetchInterval: REFRESH_MS, subscribed: useIsFocused() });
+  const today = localDate(useNow());
+  /** The code that Join opens with; null while it is closed. */
+  const [joinCode, setJoinCode] = useState<string | null>(null);
+  const create = (): void => router.push(routes.create);
+  const join = (): void => setJoinCode("");
+  const hasNoLeagues = home.data?.leagues.length === 0;
+
   return (
-    <Screen title="Home" back={false}>
-      <Text variant="title">Hello, {name}</Text>
+    <Screen title="Home" header={<HomeHeader today={today} />} width="wide" onRefresh={home.refetch}>
+      <View className="flex-row gap-2 lg:gap-4">
+        {!hasNoLeagues && (
+          <>
+            <QuickAction
+              label="Create"
+              detail="Host a new league"
+              icon="add"
+              color="brand"
+              onPress={create}
+            />
+            <QuickAction
+              label="Join"
+              detail="Enter a code"
+              icon="enter-outline"
+              color="accent"
+              onPress={join}
+            />
+          </>
+        )}
+        <QuickAction
+          label="Plan"
+          detail="Fit walks into today"
+          icon="calendar-outline"
+          color="warning"
+          onPress={() => router.push(routes.plan)}
+        />
+        <QuickAction
+          label="Journey"
+          detail="Walk a real road"
+          icon="map-outline"
+          color="success"
+          onPress={() => router.push(routes.journey)}
+        />
+      </View>
+
+      {home.data?.rematches.map(({ code, name }) => (
+        <RematchOffer key={code} name={name} onOpen={() => setJoinCode(code)} />
+      ))}
+
+      <QueryView
+        query={home}
+        skeleton={
+          <>
+            <Skeleton className="mt-2 h-4 w-28 rounded-sm" />
+            <Skeleton className="h-72 rounded-card lg:w-1/3" />
+          </>
+        }
+        isEmpty={() => hasNoLeagues}
+        empty={
+          <EmptyState
+            icon="flag-outline"
+            title="No leagues yet"
+            message="Start one for your family or office, or join with a friend's code."
+          >
+            <Button pill label="Create a league" icon="add" onPress={create} />
+            <Button pill label="Join with a code" icon="enter-outline" variant="secondary" onPress={join} />
+          </EmptyState>
+        }
+      >
+        {({ leagues }) => <LeagueList leagues={leagues} />}
+      </QueryView>
+
+      {joinCode !== null && (
+        <JoinSheet
+          code={joinCode}
+          onClose={() => setJoinCode(null)}
+          onOpen={(page) => {
+            setJoinCode(null);
+            router.push(page);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,14 +6,15 @@ interface LeagueCodeFieldProps {
   error?: string;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
+  autoFocus?: boolean;
 }
 
 export function LeagueCodeField({ onSubmit, ...field }: LeagueCodeFieldProps): ReactElement {
   return (
     <TextField
+      autoFocus
       {...field}
       code
-      autoFocus
       label="League code"
       hint="Six letters from the host. A pasted link works too."
       icon="key-outline"

@@ -1,0 +1,49 @@
+import { addDays, PRESETS, tierOf } from "@step-league/core";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useRef, useState, type ReactElement } from "react";
+import { useEntitlements } from "@/features/store/hooks/useEntitlements";
+import { PendingScreen } from "@/shared/components/feedback/PendingScreen";
+import { deviceZone } from "@/shared/platform/deviceZone";
+import { randomId } from "@/shared/platform/randomId";
+import { createLeague } from "../api/league.api";
+import { useLeagueToday } from "../hooks/useLeagueToday";
+import { draftOf } from "../services/draft";
+import { FormSkeleton } from "./FormSkeleton";
+import { LeagueForm } from "./LeagueForm";
+
+const TITLE = "New league";
+
+export function CreateScreen(): ReactElement {
+  const [timezone] = useState(deviceZone);
+  const entitlements = useEntitlements();
+  const today = useLeagueToday(timezone);
+  // Pressing Create again after a lost answer must not make a second league.
+  const lastTry = useRef({ body: "", key: "" });
+
+  if (!entitlements.data || !today.data) {
+    const pending: UseQueryResult<unknown> = entitlements.data ? today : entitlements;
+    return <PendingScreen title={TITLE} query={pending} skeleton={<FormSkeleton />} />;
+  }
+
+  const { hostProUntil, leagueProCredits } = entitlements.data;
+  const initial = draftOf({
+    name: "",
+    mode: "solo",
+    startDate: addDays(today.data, 1),
+    timezone,
+    ...PRESETS.sprint,
+    ...tierOf(hostProUntil !== null),
+  });
+  return (
+    <LeagueForm
+      title={TITLE}
+      initial={initial}
+      pro={hostProUntil ? "active" : leagueProCredits > 0 ? "credit" : "none"}
+      onSave={(settings) => {
+        const body = JSON.stringify(settings);
+        if (body !== lastTry.current.body) lastTry.current = { body, key: randomId() };
+        return createLeague(settings, lastTry.current.key);
+      }}
+    />
+  );
+}

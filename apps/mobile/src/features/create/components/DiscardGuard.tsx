@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { ConfirmSheet } from "@/shared/components/layout/ConfirmSheet";
+
+/** Asks before Back, or a swipe, throws away what was typed. */
+export function DiscardGuard({ active }: { active: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [blocked, setBlocked] = useState<NavigationAction | null>(null);
+  usePreventRemove(active, ({ data }) => setBlocked(data.action));
+  return (
+    <ConfirmSheet
+      visible={blocked !== null}
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      destructive
+      onConfirm={() => blocked && navigation.dispatch(blocked)}
+      onClose={() => setBlocked(null)}
+    />
+  );
+}

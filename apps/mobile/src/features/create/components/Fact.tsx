@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon, type IconName } from "@/shared/components/ui/Icon";
+import { Text } from "@/shared/components/ui/Text";
+
+export function Fact({
+  icon,
+  title,
+  detail,
+}: {
+  icon: IconName;
+  title: string;
+  detail: string;
+}): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <Icon name={icon} color="brand" />
+      <View className="flex-1">
+        <Text variant="small" weight="semibold">
+          {title}
+        </Text>
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  leagueSettingsSchema,
+  needsPro,
+  newLeagueSchema,
+  PRESETS,
+  settingsProblems,
+  TIERS,
+  type GoalCurve,
+  type Mode,
+  type NewLeague,
+  type Preset,
+  type Tier,
+} from "@step-league/core";
+import { z } from "zod";
+import { unitNameFieldFor } from "@/shared/format/modes";
+import { formatNumber } from "@/shared/format/numbers";
+
+/** The league form as it is typed. Choosing a preset fills in the three goal fields. */
+export interface Draft {
+  name: string;
+  preset: Preset | "custom";
+  durationDays: string;
+  startGoal: string;
+  dailyIncrement: string;
+  mode: Mode;
+  playerCap: string;
+  passesPerPlayer: number;
+  hostPlays: boolean;
+  unitName: string;
+  startDate: string;
+  timezone: string;
+}
+
+export type Settings = Omit<NewLeague, "preset"> & GoalCurve & Tier;
+
+const curveSchema = leagueSettingsSchema
+  .pick({ durationDays: true, startGoal: true, dailyIncrement: true })
+  .required();
+
+export function typedCurve(curve: GoalCurve): Pick<Draft, keyof GoalCurve> {
+  return {
+    durationDays: String(curve.durationDays),
+    startGoal: formatNumber(curve.startGoal),
+    dailyIncrement: formatNumber(curve.dailyIncrement),
+  };
+}
+
+export function draftOf(league: Omit<Settings, "hostPlays">): Draft {
+  const isChosen = (preset: Preset): boolean =>
+    Object.entries(PRESETS[preset]).every(([field, value]) => league[field as keyof GoalCurve] === value);
+  return {
+    name: league.name,
+    preset: (Object.keys(PRESETS) as Preset[]).find(isChosen) ?? "custom",
+    ...typedCurve(league),
+    mode: league.mode,
+    playerCap: String(league.playerCap),
+    passesPerPlayer: league.passesPerPlayer,
+    hostPlays: true,
+    unitName: "",
+    startDate: league.startDate,
+    timezone: league.timezone,
+  };
+}
+
+/** Null while a goal field holds something unusable. */
+export function curveOfDraft(draft: Draft): GoalCurve | null {
+  return curveSchema.safeParse(draft).data ?? null;
+}
+
+export function draftNeedsPro({ mode, playerCap, passesPerPlayer }: Draft): boolean {
+  return needsPro({
+    mode,
+    passesPerPlayer,
+    playerCap: leagueSettingsSchema.shape.playerCap.safeParse(playerCap).data,
+  });
+}
+
+/** As a league turns Pro, limits left at the free tier's rise to Pro's. Those that the host set stay. */
+export function raisedToPro(draft: Draft): Partial<Draft> {
+  const { free, pro } = TIERS;
+  return {
+    ...(draft.playerCap === String(free.playerCap) && { playerCap: String(pro.playerCap) }),
+    ...(draft.passesPerPlayer === free.passesPerPlayer && { passesPerPlayer: pro.passesPerPlayer }),
+  };
+}
+
+/** The server's own rules. `earliestDate` is the first start date that it would take. */
+export function draftSchema(draft: Draft, earliestDate: string): z.ZodType<Settings> {
+  const namesUnit = draft.mode !== "solo" && draft.hostPlays && draft.unitName.trim() !== "";
+  return newLeagueSchema
+    .omit({ preset: true })
+    .required()
+    .extend({
+      // It comes from a list, and Hermes would refuse some of that list's names.
+      timezone: z.string(),
+      unitName: namesUnit ? unitNameFieldFor(draft.mode) : z.string().transform(() => undefined),
+    })
+    .superRefine((settings, context) => {
+      for (const { field, message } of settingsProblems(settings, earliestDate)) {
+        context.addIssue({ code: "custom", path: [field], message });
+      }
+    });
+}

@@ -1,0 +1,83 @@
+import type { MyLeague } from "@step-league/core";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Notice } from "@/shared/components/feedback/Notice";
+import { Badge } from "@/shared/components/ui/Badge";
+import { Button } from "@/shared/components/ui/Button";
+import { Card } from "@/shared/components/ui/Card";
+import { Figures } from "@/shared/components/ui/Figures";
+import { ProgressBar } from "@/shared/components/ui/ProgressBar";
+import { StatusDot } from "@/shared/components/ui/StatusDot";
+import { Text } from "@/shared/components/ui/Text";
+import { leagueRoute } from "@/shared/config/routes";
+import { MODE_NAMES } from "@/shared/format/modes";
+import { formatNumber } from "@/shared/format/numbers";
+import { summarise } from "../services/leagueSummary";
+import { LeagueCrest } from "./LeagueCrest";
+
+interface LeagueCardProps {
+  entry: MyLeague;
+  hosting: boolean;
+  today: string;
+}
+
+export function LeagueCard({ entry, hosting, today }: LeagueCardProps): ReactElement {
+  const { league } = entry;
+  const { stage, status, progress, warning, figures, action } = summarise(entry, today);
+  return (
+    <Card hero role="group" aria-label={league.name} className="grow gap-4">
+      <View className="flex-row flex-wrap gap-2">
+        {hosting ? (
+          <Badge label="Host" icon="key" color="brand" />
+        ) : (
+          <Badge label="Player" icon="walk" color="accent" />
+        )}
+        <Badge label={MODE_NAMES[league.mode]} />
+        {league.isPro && <Badge label="Pro" icon="star" color="gold" />}
+      </View>
+
+      <View className="flex-row items-center gap-4">
+        <LeagueCrest name={league.name} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" aria-level={3} variant="subheading" weight="bold" numberOfLines={2}>
+            {league.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="small" color="muted">
+              {stage}
+            </Text>
+            <StatusDot {...status} />
+          </View>
+        </View>
+      </View>
+
+      {progress && (
+        <View className="gap-2">
+          <View className="flex-row items-baseline justify-between gap-3">
+            <Text variant="label" numberOfLines={1} className="flex-1">
+              {progress.label}
+            </Text>
+            <Text variant="title" tabular>
+              {formatNumber(progress.steps)}
+              <Text variant="small" color="muted">{` of ${formatNumber(progress.goal)}`}</Text>
+            </Text>
+          </View>
+          <ProgressBar value={progress.steps / progress.goal} height={6} />
+        </View>
+      )}
+      {warning && <Notice tone="warning" message={warning} />}
+
+      <View className="mt-auto border-t border-raised pt-3">
+        <Figures figures={figures} />
+      </View>
+      <Button
+        pill
+        label={action}
+        aria-label={`${action}: ${league.name}`}
+        trailingIcon="arrow-forward"
+        onPress={() => router.push(leagueRoute(league))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { boardSchema, lobbyCheckSchema, type Board, type LobbyCheck } from "@step-league/core";
+import type { UseQueryOptions } from "@tanstack/react-query";
+import { api } from "@/shared/api/client";
+import { refreshLeague } from "@/shared/api/queryClient";
+import { queryKeys } from "@/shared/api/queryKeys";
+
+/** A lobby is its league's Board before the start. */
+export function lobbyQuery(id: string): UseQueryOptions<Board> {
+  return {
+    queryKey: [...queryKeys.league(id), "lobby"],
+    queryFn: () => api.get(`/leagues/${encodeURIComponent(id)}/board`, boardSchema),
+  };
+}
+
+export function startCheckQuery(id: string): UseQueryOptions<LobbyCheck> {
+  return {
+    queryKey: [...queryKeys.league(id), "check"],
+    queryFn: () => api.get(`/leagues/${id}/lobby`, lobbyCheckSchema),
+  };
+}
+
+/** Resolves once the lobby shows the change. */
+async function change(
+  id: string,
+  method: "post" | "patch" | "delete",
+  path: string,
+  body = {},
+): Promise<void> {
+  const url = `/leagues/${id}/${path}`;
+  await (method === "delete" ? api.delete(url) : api[method](url, body, null));
+  await refreshLeague(id);
+}
+
+export const startLeague = (id: string): Promise<void> => change(id, "post", "start");
+
+export const addUnit = (id: string, name: string): Promise<void> => change(id, "post", "units", { name });
+
+export const renameUnit = (id: string, unitId: string, name: string): Promise<void> =>
+  change(id, "patch", `units/${unitId}`, { name });
+
+export const removeUnit = (id: string, unitId: string): Promise<void> =>
+  change(id, "delete", `units/${unitId}`);
+
+export const moveMember = (id: string, memberId: string, unitId: string): Promise<void> =>
+  change(id, "patch", `members/${memberId}`, { unitId });
+
+export const removeMember = (id: string, memberId: string): Promise<void> =>
+  change(id, "delete", `members/${memberId}`);
+
+export const allowBack = (id: string, removalId: string): Promise<void> =>
+  change(id, "delete", `removed/${removalId}`);
+
+export const balanceUnits = (id: string, unitCount?: number): Promise<void> =>
+  change(id, "post", "balance", { unitCount });
+
+export const leaveLeague = (id: string): Promise<void> => api.post(`/leagues/${id}/leave`, {}, null);
+
+export const cancelLeague = (id: string): Promise<void> => api.delete(`/leagues/${id}`);

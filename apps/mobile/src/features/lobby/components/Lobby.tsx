@@ -1,0 +1,102 @@
+import { startBlockers, type Board } from "@step-league/core";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { GoalChart } from "@/features/create/components/GoalChart";
+import { LeagueFacts } from "@/features/create/components/LeagueFacts";
+import { Screen } from "@/shared/components/layout/Screen";
+import { Section } from "@/shared/components/layout/Section";
+import { Button } from "@/shared/components/ui/Button";
+import { Card } from "@/shared/components/ui/Card";
+import { IconButton } from "@/shared/components/ui/IconButton";
+import { Text } from "@/shared/components/ui/Text";
+import { routes } from "@/shared/config/routes";
+import { MODE_NAMES } from "@/shared/format/modes";
+import { useSession } from "@/state/session.store";
+import { useStartCheck } from "../hooks/useLobby";
+import { findSeat, type LobbyDialog } from "../services/roster";
+import { InviteCard } from "./InviteCard";
+import { LobbyDialogs } from "./LobbyDialogs";
+import { LobbyMenu } from "./LobbyMenu";
+import { RemovedPlayers } from "./RemovedPlayers";
+import { Roster } from "./Roster";
+
+const TWO_COLUMNS_FROM = 900;
+
+export function Lobby({
+  board,
+  onRefresh,
+}: {
+  board: Board;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { league } = board;
+  const viewerId = useSession((session) => session.user?.id);
+  const [dialog, setDialog] = useState<LobbyDialog | null>(null);
+  const hosting = league.hostId === viewerId;
+  const playing = findSeat(board, ({ userId }) => userId === viewerId) !== undefined;
+  const check = useStartCheck(board, hosting).data;
+  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const sizes = board.units.map(({ size }) => size).filter((size) => size > 0);
+  const [blocker] = startBlockers(league, board.units);
+
+  const people = (
+    <>
+      <Roster board={board} viewerId={viewerId} onOpen={setDialog} />
+      <RemovedPlayers leagueId={league.id} removed={check?.removed ?? []} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={league.name}
+      subtitle={["Lobby", MODE_NAMES[league.mode], league.isPro && "Pro"].filter(Boolean).join(" · ")}
+      width={twoColumns ? "wide" : "regular"}
+      onRefresh={onRefresh}
+      actions={
+        hosting && (
+          <IconButton
+            icon="options-outline"
+            label="Edit settings"
+            onPress={() => router.push(routes.editLeague(league.id))}
+          />
+        )
+      }
+      footer={
+        <View className="w-full max-w-[440px] gap-2 self-center">
+          <Text variant="small" color="muted" numberOfLines={2} className="text-center">
+            {hosting
+              ? (blocker ?? "Start once everyone has joined.")
+              : "Waiting for the host to start the league."}
+          </Text>
+          {hosting && (
+            <Button
+              label="Start league"
+              icon="flag"
+              variant={blocker ? "secondary" : "primary"}
+              onPress={() => setDialog({ kind: "start" })}
+            />
+          )}
+        </View>
+      }
+    >
+      <View className="flex-row items-start gap-8">
+        <View className={`gap-4 ${twoColumns ? "w-[400px]" : "flex-1"}`}>
+          <InviteCard league={league} />
+          {!twoColumns && people}
+          <Section title="The rules">
+            <Card className="gap-4">
+              <GoalChart curve={league} />
+              <LeagueFacts league={league} smallestUnit={sizes.length > 0 ? Math.min(...sizes) : undefined} />
+            </Card>
+          </Section>
+          <LobbyMenu league={league} hosting={hosting} playing={playing} onOpen={setDialog} />
+        </View>
+        {twoColumns && <View className="flex-1 gap-4">{people}</View>}
+      </View>
+      {dialog && (
+        <LobbyDialogs board={board} viewerId={viewerId} dialog={dialog} onClose={() => setDialog(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { Board, LobbyCheck } from "@step-league/core";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { hasCode } from "@/shared/api/ApiError";
+import { queryClient } from "@/shared/api/queryClient";
+import { queryKeys } from "@/shared/api/queryKeys";
+import { leagueRoute } from "@/shared/config/routes";
+import { lobbyQuery, startCheckQuery } from "../api/lobby.api";
+
+/** Short enough that a new member shows within five seconds. */
+const POLL_MS = 2500;
+
+/** The lobby, kept fresh while it is in front. When the league starts, it moves on. */
+export function useLobby(id: string): UseQueryResult<Board> {
+  const focused = useIsFocused();
+  const lobby = useQuery({
+    ...lobbyQuery(id),
+    subscribed: focused,
+    refetchInterval: ({ state }) => (hasCode(state.error, "NOT_FOUND") ? false : POLL_MS),
+  });
+
+  const state = lobby.data?.league.state ?? "lobby";
+  useEffect(() => {
+    if (!focused || state === "lobby") return;
+    void queryClient.invalidateQueries({ queryKey: queryKeys.home });
+    router.replace(leagueRoute({ id, state }));
+  }, [focused, id, state]);
+
+  return lobby;
+}
+
+/** The host's check before Start. It is read again whenever the lobby has changed. */
+export function useStartCheck(board: Board, hosting: boolean): UseQueryResult<LobbyCheck> {
+  const check = useQuery({ ...startCheckQuery(board.league.id), enabled: hosting });
+  const { refetch } = check;
+  useEffect(() => {
+    if (hosting) void refetch({ cancelRefetch: false });
+  }, [board, hosting, refetch]);
+  return check;
+}

@@ -1,0 +1,38 @@
+import type { Board, BoardMember, BoardUnit } from "@step-league/core";
+import { matchesSearch } from "@/shared/format/names";
+
+const BY_NAME = new Intl.Collator("en", { numeric: true });
+
+export type LobbyDialog =
+  | { kind: "member"; memberId: string }
+  | { kind: "unit"; unitId: string | null }
+  | { kind: "fill" | "start" | "join" | "leave" | "cancel" };
+
+export function countPlayers(board: Board): number {
+  return board.units.reduce((count, unit) => count + unit.members.length, 0);
+}
+
+export function findSeat(
+  board: Board,
+  matches: (member: BoardMember) => boolean,
+): { member: BoardMember; unit: BoardUnit } | undefined {
+  return board.units
+    .flatMap((unit) => unit.members.map((member) => ({ member, unit })))
+    .find(({ member }) => matches(member));
+}
+
+/**
+ * The units to list. The viewer's comes first, and the rest go by name, so that
+ * nothing jumps about as players move. A search keeps the units and players that it names.
+ */
+export function listedUnits(board: Board, viewerId: string | undefined, search: string): BoardUnit[] {
+  const isViewers = (unit: BoardUnit): number =>
+    Number(unit.members.some(({ userId }) => userId === viewerId));
+  return board.units
+    .filter((unit) =>
+      [unit.name, ...unit.members.map((member) => member.displayName)].some((name) =>
+        matchesSearch(name, search),
+      ),
+    )
+    .sort((a, b) => isViewers(b) - isViewers(a) || BY_NAME.compare(a.name, b.name));
+}
