@@ -14,8 +14,8 @@ function Control({ icon, label, onPress, loud = false }: ControlProps): ReactEle
   return (
     <Pressable role="button" aria-label={label} onPress={onPress} className="h-11 w-11 p-1 active:opacity-70">
       <View
-        className="flex-1 items-center justify-center rounded-full"
-        style={{ backgroundColor: scene.glass, boxShadow: scene.glassEdge }}
+        className="flex-1 items-center justify-center rounded-full bg-card"
+        style={{ boxShadow: scene.glassEdge }}
       >
         <Icon name={icon} size={18} color={loud ? "brand" : "ink"} />
       </View>

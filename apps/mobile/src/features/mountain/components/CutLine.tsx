@@ -29,12 +29,12 @@ export function CutLine({ camera: { frame, view }, day, days }: CutLineProps): R
     <Animated.View style={[layer, altitude]}>
       <Svg width={frame.width} height={HEIGHT}>
         <Line {...across} stroke={colors.page} strokeOpacity={0.45} strokeWidth={4} />
-        <Line {...across} stroke={colors.danger} strokeWidth={2} strokeDasharray="7 5" />
+        <Line {...across} stroke={colors.danger} strokeWidth={1.5} strokeDasharray="7 5" />
       </Svg>
       <View
-        className={`absolute inset-y-0 justify-center rounded-full bg-danger px-2 ${camp.x < SUMMIT.x ? "right-2" : "left-2"}`}
+        className={`absolute inset-y-0 justify-center rounded-full border border-danger bg-page px-2 ${camp.x < SUMMIT.x ? "right-2" : "left-2"}`}
       >
-        <Text variant="label" weight="bold" color="black" allowFontScaling={false} style={{ fontSize: 10 }}>
+        <Text variant="label" weight="bold" color="danger" allowFontScaling={false} style={{ fontSize: 10 }}>
           Cut line · Day {day}
         </Text>
       </View>

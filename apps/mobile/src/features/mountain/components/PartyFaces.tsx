@@ -35,7 +35,7 @@ export function PartyFaces({
         style={
           members.length > 1 && {
             borderRadius: cell / 2,
-            backgroundColor: scene.glass,
+            backgroundColor: scene.teamGround,
             boxShadow: scene.glassEdge,
           }
         }

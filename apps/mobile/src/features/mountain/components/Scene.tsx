@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useBrowserInput } from "../hooks/useBrowserInput";
 import { useCamera } from "../hooks/useCamera";
 import { useExploreGesture } from "../hooks/useExploreGesture";
-import { levelAt, withinBounds, ZOOM_STEP, type Frame, type Shot } from "../services/camera";
+import { withinBounds, type Frame, type Shot } from "../services/camera";
 import type { Climb } from "../services/climb";
 import { headCount } from "../services/crowds";
 import { layOut, type Marker } from "../services/markers";
@@ -45,10 +45,7 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
     camera.flyTo(withinBounds(frame, shot));
   };
   const zoom = (factor: number): void => explore({ ...camera.goal(), scale: camera.goal().scale * factor });
-  const findMe = (): void => {
-    const level = levelAt(frame, Math.max(opening.scale, camera.goal().scale));
-    explore(viewerShot(frame, markers, level) ?? opening);
-  };
+  const findMe = (): void => explore(viewerShot(frame, markers, camera.goal().scale));
 
   const draw = (marker: Marker): ReactElement => {
     const { subject } = marker;
@@ -87,8 +84,8 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
           </Pin>
         ))}
         <Controls
-          onZoomIn={() => zoom(ZOOM_STEP)}
-          onZoomOut={() => zoom(1 / ZOOM_STEP)}
+          onZoomIn={() => zoom(frame.zoomStep)}
+          onZoomOut={() => zoom(1 / frame.zoomStep)}
           onFindMe={climb.parties.some((party) => party.hasViewer) ? findMe : null}
         />
       </View>

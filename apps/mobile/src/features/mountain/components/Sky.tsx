@@ -26,20 +26,10 @@ export const Sky = memo(function Sky({ width, height }: Size): ReactElement {
           bottom={720}
           stops={scene.sky.map((colour, index) => [index / 3, colour])}
         />
-        <Fade
-          id={`${id}aurora`}
-          top={30}
-          bottom={400}
-          stops={[
-            [0, scene.aurora[2], 0],
-            [0.45, scene.aurora[1], 0.6],
-            [1, scene.aurora[0]],
-          ]}
-        />
         <Glow id={`${id}halo`} colour={scene.moonHalo} strength={0.5} />
       </Defs>
       <Rect width={across} height={SKY_SIZE} fill={`url(#${id}sky)`} />
-      <Shapes shapes={drawAurora(across, `url(#${id}aurora)`)} />
+      <Shapes shapes={drawAurora(across)} />
       <Shapes shapes={drawStars(across)} />
       <Circle cx={moon.x} cy={moon.y} r={190} fill={`url(#${id}halo)`} />
       <Circle cx={moon.x} cy={moon.y} r={42} fill={scene.moon} />

@@ -7,10 +7,10 @@ import type { Shape } from "../scenery/shapes";
 import { scene } from "../tokens";
 import { Fade, Glow } from "./Fade";
 
-const RANGES = [
-  { top: 400, shapes: drawRange(4021, 400, scene.farRange), haze: scene.farRange.haze },
-  { top: 560, shapes: drawRange(9176, 560, scene.nearRange), haze: scene.nearRange.haze },
-];
+const RANGES = scene.ranges.map((colours, index) => {
+  const top = 350 + index * 135;
+  return { top, shapes: drawRange(4021 + index * 5155, top, colours), haze: colours.haze };
+});
 const HILLS = drawHills();
 const PEAK = drawPeak();
 const SLOPE_COVER = drawSlopeCover();
@@ -41,10 +41,10 @@ export const Terrain = memo(function Terrain(): ReactElement {
       <Defs>
         {RANGES.map(({ top, haze }) => (
           <Fade
-            key={top}
+            key={top + 70}
             id={`${id}haze${top}`}
-            top={top + 40}
-            bottom={top + 300}
+            top={top + 70}
+            bottom={top + 270}
             stops={[
               [0, haze, 0],
               [1, haze],
@@ -75,13 +75,13 @@ export const Terrain = memo(function Terrain(): ReactElement {
         <Glow id={`${id}mist`} colour={scene.mist} strength={0.3} />
       </Defs>
       {RANGES.map(({ top, shapes }) => (
-        <G key={top}>
+        <G key={top + 70}>
           <Shapes shapes={shapes} />
           <Rect
             x={HORIZON.left}
-            y={top}
+            y={top + 70}
             width={HORIZON.right - HORIZON.left}
-            height={FOOT - top}
+            height={FOOT - top - 70}
             fill={paint(`haze${top}`)}
           />
         </G>

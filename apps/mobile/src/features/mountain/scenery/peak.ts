@@ -6,7 +6,7 @@ import { follow, points, polygon, seeded } from "./shapes";
 export const FOOT = 940;
 const ROWS = 34;
 const TONES = 6;
-const SNOW_LINE = 415;
+const SNOW_LINE = 452;
 const MOONLIGHT = { x: 0.8, y: -0.35, z: 0.48 };
 
 const fromSummit = (...pairs: [number, number][]): Point[] => [SUMMIT, ...points(...pairs)];
@@ -36,12 +36,15 @@ export interface Facets {
   ground: string[];
 }
 
-function relief({ x, y }: Point): number {
-  const depth = y - SUMMIT.y;
-  const ridges = RIDGES.map(
-    ({ crest, bulk }) => bulk * Math.min(1, depth / 260) - 0.72 * Math.abs(x - follow(crest, "y", y)),
+function ridgeAt({ x, y }: Point): number {
+  const grown = Math.min(1, (y - SUMMIT.y) / 260);
+  return Math.max(
+    ...RIDGES.map(({ crest, bulk }) => bulk * grown - 0.72 * Math.abs(x - follow(crest, "y", y))),
   );
-  return depth * 0.55 - Math.abs(x - SUMMIT.x) * 0.18 + Math.max(...ridges);
+}
+
+function relief(at: Point): number {
+  return (at.y - SUMMIT.y) * 0.55 - Math.abs(at.x - SUMMIT.x) * 0.18 + ridgeAt(at);
 }
 
 function brightness(a: Vertex, b: Vertex, c: Vertex): number {
@@ -73,8 +76,8 @@ export function drawPeak(): Facets {
     const [x, y] = [(a.x + b.x + c.x) / 3, (a.y + b.y + c.y) / 3];
     const tone = clamp(Math.floor((brightness(a, b, c) + 0.05) * 4.9 + random(-0.55, 0.55)), 0, TONES - 1);
     // Snow reaches lower down the gullies than on the crests.
-    const tongue = 48 * Math.sin((x - SUMMIT.x) / (y - SUMMIT.y + 60) / 0.062);
-    const cover = y < SNOW_LINE + tongue + random(-22, 22) ? facets.snow : facets.ground;
+    const tongue = 75 - 1.15 * ridgeAt({ x, y }) - 0.22 * Math.abs(x - SUMMIT.x);
+    const cover = y < SNOW_LINE + tongue + random(-30, 30) ? facets.snow : facets.ground;
     cover[tone] += polygon([a, b, c]);
   };
   meshRows().forEach((row, index, rows) => {

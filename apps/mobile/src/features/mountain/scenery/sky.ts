@@ -7,7 +7,8 @@ export const SKY_SIZE = 1000;
 
 // prettier-ignore
 const SPARKLE = points([0, -1], [0.17, -0.17], [1, 0], [0.17, 0.17], [0, 1], [-0.17, 0.17], [-1, 0], [-0.17, -0.17]);
-const VEILS = 14;
+const RAYS = 110;
+const VEILS = 24;
 
 export function drawStars(width: number): Shape[] {
   const random = seeded(60_221);
@@ -23,16 +24,24 @@ export function drawStars(width: number): Shape[] {
 }
 
 /** Faint veils that hang from one hem and add up to a soft curtain, with no blur filter for a phone to run. */
-export function drawAurora(width: number, fill: string): Shape[] {
+export function drawAurora(width: number): Shape[] {
   const random = seeded(1859);
-  const hem = (share: number): number => 310 - 400 * share + 40 * Math.sin(share * 11 + 0.6);
+  const hem = (share: number): number => 290 - 380 * share + 40 * Math.sin(share * 11 + 0.6);
+  const rays = Array.from(
+    { length: RAYS },
+    (_, step) => 1 + 0.2 * Math.sin(step / 3.1) + random(-0.07, 0.07),
+  );
   return Array.from({ length: VEILS }, (_, veil) => {
-    const end = 0.42 + (0.3 * veil) / VEILS;
-    const shares = Array.from({ length: 71 }, (_, step) => (end * step) / 70);
+    const end = 0.4 + (0.4 * veil) / VEILS;
+    const shares = [...rays.map((_, step) => step / RAYS).filter((share) => share < end), end];
     const fade = (share: number): number => Math.sqrt(1 - (share / end) ** 2);
-    const edge = (lift: () => number): Point[] =>
-      shares.map((share) => ({ x: share * width, y: hem(share) - lift() * fade(share) }));
-    const top = edge(() => (26 + veil * 15) * random(0.8, 1.2));
-    return { d: polygon([...top, ...edge(() => -veil * 1.6).reverse()]), fill, opacity: 0.055 };
-  });
+    const edge = (lift: (step: number) => number): Point[] =>
+      shares.map((share, step) => ({ x: share * width, y: hem(share) - lift(step) * fade(share) }));
+    const top = edge((step) => (14 + veil * 9) * (rays[step] ?? 1));
+    return {
+      d: polygon([...top, ...edge(() => -veil * 1.1).reverse()]),
+      fill: scene.aurora[Math.floor((veil / VEILS) * scene.aurora.length)] ?? scene.aurora[0],
+      opacity: 0.05 - (0.03 * veil) / VEILS,
+    };
+  }).reverse();
 }

@@ -11,20 +11,24 @@ export interface Frame extends Size {
   cell: number;
   /** Crowds are laid out once for each of these scales. The first shows the whole mountain. */
   levels: number[];
+  /** From one level to the next. */
+  zoomStep: number;
   minScale: number;
   maxScale: number;
 }
 
-export const ZOOM_STEP = 1.6;
+const ROUGH_STEP = 1.6;
 /** At the closest level a face covers no more of the world than this, so that 100 fit round one camp. */
-const CLOSEST_CELL = 14;
+const CLOSEST_CELL = 13;
 
 export function frameOf({ width, height }: Size): Frame {
   const cell = Math.min(width, height) >= 640 ? 54 : 44;
   const minScale = Math.min(width / (WORLD.right - WORLD.left), height / (WORLD.bottom - WORLD.top));
-  const steps = Math.max(1, Math.ceil(Math.log(cell / CLOSEST_CELL / minScale) / Math.log(ZOOM_STEP)));
-  const levels = Array.from({ length: steps + 1 }, (_, level) => minScale * ZOOM_STEP ** level);
-  return { width, height, cell, levels, minScale, maxScale: minScale * ZOOM_STEP ** steps };
+  const range = Math.max(ROUGH_STEP, cell / CLOSEST_CELL / minScale);
+  const steps = Math.round(Math.log(range) / Math.log(ROUGH_STEP));
+  const zoomStep = range ** (1 / steps);
+  const levels = Array.from({ length: steps + 1 }, (_, level) => minScale * zoomStep ** level);
+  return { width, height, cell, levels, zoomStep, minScale, maxScale: minScale * zoomStep ** steps };
 }
 
 /** A level's layout holds from its own scale upward, where the gaps between faces only grow. */

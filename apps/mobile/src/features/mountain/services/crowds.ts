@@ -15,8 +15,8 @@ export interface Crowd {
 const GATHERING = 2.1;
 /** A crowd covers about this much of the world, so it shows more faces the closer one looks. */
 const CROWD_AREA = 17_000;
-/** So few that all show at any zoom. */
-const HANDFUL = 8;
+/** A field that covers no more than this shows in full: 8 players on a phone, about 35 on a TV. */
+const FIELD_AREA = 135_000;
 const FOLDED_CELLS = 2;
 
 export const headCount = (parties: Party[]): number =>
@@ -52,7 +52,9 @@ function thin(group: [Party, ...Party[]], cells: number): Crowd {
 /** `cellInWorld` is how much of the mountain one face covers at this zoom. */
 export function crowdsOf(parties: Party[], cellInWorld: number, closest: boolean): Crowd[] {
   const room =
-    closest || headCount(parties) <= HANDFUL ? Infinity : Math.floor(CROWD_AREA / cellInWorld ** 2);
+    closest || headCount(parties) * cellInWorld ** 2 <= FIELD_AREA
+      ? Infinity
+      : Math.floor(CROWD_AREA / cellInWorld ** 2);
   return gather(parties, GATHERING * cellInWorld).map((group) =>
     // Those who are out give way first.
     thin(group, group[0].standing === "out" ? Math.floor(room / 2) : Math.max(3, room)),

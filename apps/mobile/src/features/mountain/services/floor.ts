@@ -37,7 +37,7 @@ export function createFloor(scale: number, cell: number): Floor {
       const { width, height } = wanted;
       const [highest, lowest] = [top + height / 2, bottom - height / 2];
       const [west, east] = [WORLD.left * scale + width / 2, WORLD.right * scale - width / 2];
-      const startY = Math.min(lowest, Math.max(highest, wanted.y));
+      const startY = Math.max(highest, Math.min(lowest, wanted.y));
       const at = (step: Point): Box => ({
         x: wanted.x + (step.x * cell) / 2,
         y: startY + (step.y * cell) / 2,
@@ -45,7 +45,7 @@ export function createFloor(scale: number, cell: number): Floor {
         height,
       });
       const inside = ({ x, y }: Box): boolean =>
-        y >= Math.min(highest, startY) && y <= lowest && x >= west && x <= east;
+        y >= highest && y <= Math.max(lowest, startY) && x >= west && x <= east;
       // In a panel too small for its crowd, standing out of bounds is better than hiding someone.
       const step =
         NEARBY.find((one) => inside(at(one)) && isFree(at(one))) ?? NEARBY.find((one) => isFree(at(one)));

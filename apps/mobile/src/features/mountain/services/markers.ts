@@ -2,7 +2,7 @@ import type { Frame } from "./camera";
 import type { Climb, Party, Standing } from "./climb";
 import { cellsOf, crowdsOf, headCount } from "./crowds";
 import { createFloor, type Box } from "./floor";
-import { trailAt } from "./trail";
+import { TRAIL_LENGTH, trailAt } from "./trail";
 import { SUMMIT, type Point, type Size } from "./world";
 
 export type Subject =
@@ -25,7 +25,7 @@ export interface Marker extends Size {
 
 export const CAPTION_HEIGHT = 14;
 export const FLAG_HEIGHT = 78;
-const CAMP_SIGN = 20;
+const CAMP_SIGN = { width: 20, height: 14 };
 const CUT_LINE_GAP = 7;
 /** Up to this many solo players carry their names. */
 const NAMED_PLAYERS = 12;
@@ -75,7 +75,7 @@ function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean
   const stand = (marker: Placed["marker"], standing: Standing): Placed => {
     const band =
       cutLine === null
-        ? {}
+        ? { top: SUMMIT.y * scale }
         : standing === "safe"
           ? { bottom: cutLine - CUT_LINE_GAP }
           : { top: cutLine + CUT_LINE_GAP };
@@ -101,20 +101,16 @@ function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean
   );
 
   // Numbers take the room that faces leave. Where camps are close, every fifth is enough.
-  const every = (scale * 3000) / climb.days < 2.5 * CAMP_SIGN ? 5 : 1;
+  const every = (scale * TRAIL_LENGTH) / climb.days < 3 * CAMP_SIGN.width ? 5 : 1;
   for (let day = every; day < climb.days; day += every) {
-    const camp = onTrail(day / climb.days);
-    const box = { x: camp.x, y: camp.y + CAMP_SIGN / 3, width: CAMP_SIGN, height: CAMP_SIGN };
-    if (day === climb.today || !floor.isFree(box)) continue;
+    const trailHeight = day / climb.days;
+    const camp = onTrail(trailHeight);
+    const box = { x: camp.x, y: camp.y + CAMP_SIGN.height / 2 + 4 * scale, ...CAMP_SIGN };
+    const onCutLine = cutLine !== null && Math.abs(box.y - cutLine) < CAMP_SIGN.height + 3;
+    if (onCutLine || !floor.isFree(box)) continue;
     floor.reserve(box);
     placed.push({
-      marker: {
-        key: `camp ${day}`,
-        subject: { kind: "camp", day },
-        trailHeight: day / climb.days,
-        width: CAMP_SIGN,
-        height: CAMP_SIGN,
-      },
+      marker: { key: `camp ${day}`, subject: { kind: "camp", day }, trailHeight, ...CAMP_SIGN },
       box,
     });
   }
