@@ -1,8 +1,9 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { version } from "../../../package.json";
-import { loadStorage, settingsSchema } from "./config";
+import { loadStorage } from "./config";
 import { OperatorError } from "./lib/operatorError";
+import { settingsSchema } from "./settings";
 
 function settingsHelp(): string {
   const names = Object.keys(settingsSchema.shape);

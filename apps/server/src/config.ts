@@ -1,9 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { z } from "zod";
+import type { z } from "zod";
 import { storesConfigSchema, type StoresConfig } from "./features/store/receipts/stores.config";
 import { blaming, OperatorError } from "./lib/operatorError";
+import { settingsSchema, storageSchema } from "./settings";
 
 export type Env = Record<string, string | undefined>;
 
@@ -22,81 +23,11 @@ export interface Config {
   trustProxy: string[] | false;
   rateLimits: boolean;
   corsForLocalhost: boolean;
+  appLinks: { iosAppId?: string; android?: { appId: string; fingerprints: string[] } };
 }
 
 /** Where the data is, which is all that the commands other than serving need. */
 export type Storage = Pick<Config, "dataDir" | "databaseUrl">;
-
-// Each message follows its setting's name. None quotes the value, which may hold a password.
-
-function oneOf<const Word extends string>(...words: [Word, ...Word[]]): z.ZodType<Word, string> {
-  return z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(words, `must be ${words.join(" or ")}.`));
-}
-
-const PORT_MESSAGE = "must be a whole number from 0 to 65535.";
-const port = z
-  .string()
-  .regex(/^\d+$/, PORT_MESSAGE)
-  .transform(Number)
-  .refine((number) => number <= 65_535, PORT_MESSAGE);
-
-export const postgresUrl = z
-  .string()
-  .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host:5432/database.");
-
-const smtpUrl = z.url({
-  protocol: /^smtps?$/,
-  hostname: /./,
-  error: "must look like smtp://user:password@host:587 or smtps://user:password@host:465.",
-});
-
-const ORIGIN_MESSAGE = "must look like https://league.example.com, with no path.";
-const origin = z
-  .url({ protocol: /^https?$/, error: ORIGIN_MESSAGE })
-  .transform((text) => new URL(text))
-  .refine((url) => url.href === `${url.origin}/`, ORIGIN_MESSAGE)
-  .transform((url) => url.origin);
-
-const proxy = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "linklocal", "uniquelocal"])],
-  "must list the proxies' addresses, such as 127.0.0.1,10.0.0.0/8.",
-);
-const proxies = z
-  .string()
-  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-  .pipe(z.array(proxy))
-  .refine((list) => !list.some((range) => range.endsWith("/0")), "must not trust every address.");
-
-const storageSchema = z.object({
-  DATA_DIR: z
-    .string()
-    .default("./data")
-    .describe("The embedded database, its backups and a generated secret"),
-  DATABASE_URL: postgresUrl.optional().describe("Use this PostgreSQL database instead"),
-});
-
-export const settingsSchema = z.object({
-  PORT: port.default(3000).describe("The port to listen on"),
-  HOST: z.string().default("127.0.0.1").describe("The address to listen on; 0.0.0.0 for all"),
-  ...storageSchema.shape,
-  SECRET: z.string().optional().describe("Keys the stored sign-in codes; servers of one database share it"),
-  SMTP_URL: smtpUrl.optional().describe("Mail sign-in codes through this server, instead of printing them"),
-  MAIL_FROM: z
-    .string()
-    .regex(/^(.*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/, "must look like League <league@example.com>.")
-    .optional()
-    .describe("The sender of those mails"),
-  PUBLIC_URL: origin.optional().describe("The address in links; needs SMTP_URL"),
-  BILLING: oneOf("local", "stores")
-    .optional()
-    .describe("local (purchases are free) or stores; local only while there is no SMTP_URL"),
-  TRUST_PROXY: proxies.optional().describe("The proxies whose forwarded client address is believed"),
-  RATE_LIMITS: oneOf("on", "off").default("on").describe("off, for benchmarks"),
-  CORS: oneOf("off", "localhost").default("off").describe("localhost lets a development page call the API"),
-});
 
 export function loadStorage(env: Env): Storage {
   const settings = parse(storageSchema, env);
@@ -111,6 +42,9 @@ export function loadConfig(env: Env): Config {
         "could sign in. Set SMTP_URL, or remove PUBLIC_URL.",
     );
   }
+  const { ANDROID_APP_ID: appId, ANDROID_CERT_SHA256: fingerprints } = settings;
+  if (!appId !== !fingerprints)
+    throw new OperatorError("ANDROID_APP_ID and ANDROID_CERT_SHA256 must be set together.");
   const stores = parse(storesConfigSchema, env);
   const mailDomain = settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).hostname : "localhost";
   return {
@@ -126,6 +60,10 @@ export function loadConfig(env: Env): Config {
     trustProxy: settings.TRUST_PROXY ?? false,
     rateLimits: settings.RATE_LIMITS === "on",
     corsForLocalhost: settings.CORS === "localhost",
+    appLinks: {
+      iosAppId: settings.IOS_APP_ID,
+      android: appId && fingerprints ? { appId, fingerprints } : undefined,
+    },
   };
 }
 

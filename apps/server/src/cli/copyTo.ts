@@ -1,5 +1,6 @@
-import { postgresUrl, type Storage } from "../config";
+import type { Storage } from "../config";
 import { blaming, OperatorError } from "../lib/operatorError";
+import { postgresUrl } from "../settings";
 import { claim, describeStorage, open, openExisting, refuseIfServed } from "./storage";
 import { transfer } from "./transfer";
 

@@ -4,6 +4,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { version } from "../../../../package.json";
 import type { App } from "../context";
+import { HIDDEN } from "./schemas";
 
 const FILE = { 200: { description: "A file", content: { "*/*": { schema: z.file() } } } };
 
@@ -28,5 +29,5 @@ export async function describeRoutes(app: App): Promise<void> {
         },
       }),
   });
-  app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
+  app.get("/openapi.json", HIDDEN, async () => app.swagger());
 }

@@ -5,3 +5,6 @@ export const NO_CONTENT = { 204: z.undefined() };
 
 /** The `config` of a route that needs no token. */
 export const PUBLIC = { public: true };
+
+/** The options of a route that is no part of the API, such as a page. */
+export const HIDDEN = { schema: { hide: true } };

@@ -5,8 +5,9 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import type { App, Context } from "../context";
 import { PAGE_HEADERS } from "../http/headers";
 import { notFound, Refusal } from "../http/refusal";
+import { HIDDEN } from "../http/schemas";
+import { appLinkRoutes } from "./appLinks.routes";
 
-const HIDDEN = { schema: { hide: true } };
 /** Expo puts a digest of a file's content in its name. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
@@ -45,6 +46,7 @@ export async function serveWebApp(app: App, context: Context, webDir: string): P
   }
 
   app.get("/", HIDDEN, (_request, reply) => sendPage(reply));
+  appLinkRoutes(app, context);
 
   const apiFolders = new Set<string>();
   app.addHook("onRoute", (route) => {
