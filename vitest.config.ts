@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
 const api = { include: ["apps/server/test/*.test.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
@@ -6,6 +7,10 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: "core", include: ["packages/core/**/*.test.ts"] } },
+      {
+        test: { ...api, name: "phone", include: ["apps/mobile/test/phone/*.spec.ts"] },
+        resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
+      },
       { test: { ...api, name: "api-sqlite" } },
       { test: { ...api, name: "api-postgres", env: { TEST_ENGINE: "postgres" } } },
       {

@@ -1,4 +1,19 @@
 import type { ExpoConfig } from "expo/config";
+import firebaseFiles from "./plugins/firebaseFiles.js";
+
+const appId = process.env.APP_ID || "com.example.stepleague";
+const hasFirebase = Boolean(firebaseFiles.ios ?? firebaseFiles.android);
+
+// Phones hand a link to an app only for an https host that vouches for it.
+const server = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = server?.startsWith("https://") ? [new URL(server).hostname] : [];
+
+const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+];
 
 const config: ExpoConfig = {
   name: "Step League",
@@ -8,11 +23,91 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "dark",
   web: { bundler: "metro", output: "single" },
+  ios: {
+    bundleIdentifier: appId,
+    googleServicesFile: firebaseFiles.ios,
+    associatedDomains: linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: firebaseFiles.android,
+    // A restored backup would hold step counts, and a session without its token.
+    allowBackup: false,
+    permissions: permissions(
+      "health.READ_STEPS",
+      "health.READ_HEALTH_DATA_IN_BACKGROUND",
+      "SCHEDULE_EXACT_ALARM",
+    ),
+    // Libraries ask for these. The photo picker needs no storage, and a map is centred well enough coarsely.
+    blockedPermissions: permissions(
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+      "ACCESS_FINE_LOCATION",
+    ),
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: ["/join/", "/watch/"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
+  },
   plugins: [
+    "./plugins/withoutUnusedCapabilities",
     // Each web page loads its own code, so a spectator never downloads the signed-in app.
     ["expo-router", { asyncRoutes: { web: true, default: false } }],
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-localization",
+    [
+      "expo-build-properties",
+      {
+        // Health Connect's minimum.
+        android: { minSdkVersion: 26 },
+        ...(firebaseFiles.ios && {
+          ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] },
+        }),
+      },
+    ],
+    [
+      "@kingstinct/react-native-healthkit",
+      {
+        NSHealthShareUsageDescription:
+          "Your daily step count keeps you in your leagues and moves you along your journey.",
+        // Never shown. The App Store refuses a HealthKit app without it.
+        NSHealthUpdateUsageDescription: "Step League never writes to Health.",
+      },
+    ],
+    "react-native-health-connect",
+    "./plugins/withHealthPrivacyLink",
+    "expo-background-task",
+    "expo-notifications",
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Your walks are fitted around your meetings and added to your calendar.",
+        // Never shown. Without it expo-calendar stops the app at launch.
+        remindersPermission: "Step League does not use your reminders.",
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Your location is used only to centre the map.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose a photo for your profile.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    "@rnmapbox/maps",
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],
   experiments: { typedRoutes: true },
 };

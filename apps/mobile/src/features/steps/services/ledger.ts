@@ -64,6 +64,12 @@ export function isComplete(day: LedgerDay | undefined): boolean {
   return day?.readAt !== undefined && day.readAt >= day.to && unsentSteps(day) === 0;
 }
 
+/** What stays of a day after signing out. One with unsent steps will be read again. */
+export function withoutCount(day: LedgerDay): LedgerDay {
+  const { date, from, to, readAt } = day;
+  return { date, from, to, readAt: unsentSteps(day) > 0 ? undefined : readAt };
+}
+
 export function dayAt(ledger: Ledger, now: number): LedgerDay | undefined {
   return ledger.days.find((day) => day.from <= now && now < day.to);
 }

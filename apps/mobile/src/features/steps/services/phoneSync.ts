@@ -32,8 +32,8 @@ export const phoneSync = createStepSync({
     isSignedInAs(userId) ? queryClient.getQueryData<Home>(queryKeys.home)?.leagues : undefined,
 });
 
-// An expired session keeps its warnings: they are what brings the player back to sign in.
+// An expired session keeps its queue, and its warnings, which bring the player back to sign in.
 // Signing out doesn't wait, because a sync may be ahead in the line.
 onSignOut((reason) => {
-  if (reason === "chosen") phoneSync.cancelWarnings().catch(console.warn);
+  if (reason === "chosen") phoneSync.signOut().catch(console.warn);
 });

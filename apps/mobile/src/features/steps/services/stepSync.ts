@@ -5,7 +5,16 @@ import { loadValue, saveValue, type KeyValueStorage } from "@/shared/platform/sa
 import { takeTurns } from "@/shared/platform/takeTurns";
 import { canRead, type HealthStore } from "../types/health";
 import type { SyncReport } from "../types/report";
-import { dayAt, daysUpTo, isComplete, isSettled, ledgerSchema, unsentSteps, type Ledger } from "./ledger";
+import {
+  dayAt,
+  daysUpTo,
+  isComplete,
+  isSettled,
+  ledgerSchema,
+  unsentSteps,
+  withoutCount,
+  type Ledger,
+} from "./ledger";
 import { readDays } from "./readDays";
 import { pauseLeft, sendQueue } from "./uploadQueue";
 import { warningText } from "./warningText";
@@ -31,8 +40,9 @@ export interface StepSync {
   sync(userId: string, since?: string): Promise<SyncReport>;
   /** Brings the warnings in line with the known leagues. */
   warn(userId: string): Promise<void>;
-  cancelWarnings(): Promise<unknown>;
-  /** Erases an account's counts from this phone. */
+  /** Cancels the warnings and erases the counts. Day windows stay, so that signing in again counts nothing twice. */
+  signOut(): Promise<void>;
+  /** Erases all that this phone holds for an account. */
   forget(userId: string): Promise<void>;
 }
 
@@ -59,9 +69,12 @@ export function createStepSync(phone: Phone): StepSync {
     return ledger;
   }
 
+  async function save(userId: string, ledger: Ledger): Promise<void> {
+    if (ledger.days.length > 0) await saveValue(storage, ledgerKey(userId), ledger);
+  }
+
   async function readAndSend(userId: string, open: string[], since?: string): Promise<SyncReport> {
     const ledger = await ledgerOf(userId);
-    const save = (): Promise<void> => saveValue(storage, ledgerKey(userId), ledger);
     const access = await health.access().catch(() => null);
     const at = now();
     let reading: SyncReport["reading"] = "unreadable";
@@ -70,10 +83,10 @@ export function createStepSync(phone: Phone): StepSync {
       const due = ledger.days.filter((day) => open.includes(day.date) || !isSettled(day, at));
       reading = await readDays(health, due, at);
       // Before anything is sent: a count must not outlive the window that it was read from.
-      await save();
+      await save(userId, ledger);
     }
     const sending = await sendQueue(ledger, (upload) => phone.putSteps(userId, upload), now);
-    if (ledger.days.length > 0) await save();
+    await save(userId, ledger);
 
     const failed = sending === "waiting" || (reading === "unreadable" && (!access || canRead(access)));
     failures = failed ? failures + 1 : 0;
@@ -142,10 +155,18 @@ export function createStepSync(phone: Phone): StepSync {
     await setWarnings(messages, now());
   }
 
+  async function signOut(): Promise<void> {
+    for (const [userId, ledger] of ledgers) {
+      ledger.days = ledger.days.map(withoutCount);
+      await save(userId, ledger);
+    }
+    await setWarnings([], now());
+  }
+
   return {
     sync: (userId, since) => inTurn(() => sync(userId, since)),
     warn: (userId) => inTurn(() => warn(userId)),
-    cancelWarnings: () => inTurn(() => setWarnings([], now())),
+    signOut: () => inTurn(signOut),
     forget: (userId) =>
       inTurn(() => {
         ledgers.delete(userId);
