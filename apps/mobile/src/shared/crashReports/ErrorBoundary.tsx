@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { EmptyState } from "@/shared/components/feedback/EmptyState";
 import { Screen } from "@/shared/components/layout/Screen";
 import { Button } from "@/shared/components/ui/Button";
@@ -8,6 +9,8 @@ import { reportError } from "./crashReports";
 /** The router shows this in place of a screen that failed to draw. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportError(error), [error]);
+  // A page whose code failed to download stays failed until the browser loads it afresh.
+  const tryAgain = Platform.OS === "web" ? () => window.location.reload() : retry;
   return (
     <Screen title="Something went wrong" header={null}>
       <EmptyState
@@ -16,7 +19,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
         title="Something went wrong"
         message="This screen could not be shown. Your steps and leagues are safe."
       >
-        <Button label="Try again" icon="refresh" onPress={() => void retry()} />
+        <Button label="Try again" icon="refresh" onPress={tryAgain} />
       </EmptyState>
     </Screen>
   );

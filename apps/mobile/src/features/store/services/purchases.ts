@@ -1,6 +1,6 @@
 import type { Receipt, Sku } from "@step-league/core";
 import { ApiError, hasCode } from "@/shared/api/ApiError";
-import { useSession } from "@/state/session.store";
+import { isSignedInAs } from "@/state/session.store";
 import { sendReceipt } from "../api/store.api";
 import type { Billing } from "./billing";
 import { unsentReceipts } from "./unsentReceipts";
@@ -45,7 +45,7 @@ export async function deliverAll(accountId: string, held: Receipt[]): Promise<(O
 
 async function deliver(accountId: string, receipt: Receipt): Promise<Outcome> {
   await unsentReceipts.add(accountId, receipt);
-  if (useSession.getState().user?.id !== accountId) return "waiting";
+  if (!isSignedInAs(accountId)) return "waiting";
   try {
     await sendReceipt(receipt);
   } catch (error) {
