@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fas
 import type { App, Context } from "./context";
 import { FEATURES } from "./features";
 import { guardRoutes } from "./features/auth/guard";
+import { shareLeagueReading } from "./features/leagues/reading";
 import { drainOnClose } from "./http/drain";
 import { answerError } from "./http/errors";
 import { secureAnswers } from "./http/headers";
@@ -34,6 +35,7 @@ export async function buildApp(context: Context, webDir: string): Promise<App> {
   app.setErrorHandler(answerError);
   acceptJsonOrNothing(app);
   await app.register(rateLimit, { global: false, cache: 50_000 });
+  shareLeagueReading(app, context);
   drainOnClose(app);
   await secureAnswers(app, context.config);
   await describeRoutes(app);

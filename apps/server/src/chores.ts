@@ -1,6 +1,7 @@
 import type { Context } from "./context";
 import { forgetIdleSessions } from "./features/auth/sessions";
 import { forgetOldSignIns } from "./features/auth/signIn.service";
+import { createCloser } from "./features/closing/closer";
 import { batched } from "./lib/batched";
 import { DAY_MS, HOUR_MS } from "./lib/time";
 
@@ -14,6 +15,8 @@ export interface Chores {
 /** The server's one timer. No result depends on when it runs. */
 export function startChores(context: Context, everyMs: number): Chores {
   const { db, clock, log, heartbeat } = context;
+  const closeOverdueDays = createCloser(context);
+  const stopping = new AbortController();
   let sweptAt = clock();
   let failing = false;
   let current = Promise.resolve();
@@ -31,6 +34,7 @@ export function startChores(context: Context, everyMs: number): Chores {
   const run = batched<void, void>(async () => {
     try {
       await heartbeat.keepFresh();
+      await closeOverdueDays(stopping.signal);
       if (clock() - sweptAt >= HOUR_MS) await sweep(clock());
       failing = false;
     } catch (error) {
@@ -45,6 +49,7 @@ export function startChores(context: Context, everyMs: number): Chores {
     tick,
     async stop() {
       clearInterval(timer);
+      stopping.abort();
       await current;
     },
   };

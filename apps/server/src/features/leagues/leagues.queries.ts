@@ -5,6 +5,14 @@ import type { LeagueRow, Tables } from "../../db/tables";
 
 export type LeagueFilter = (where: ExpressionBuilder<Tables, "leagues">) => Expression<SqlBool>;
 
+export function withId(leagueId: string): LeagueFilter {
+  return (where) => where("leagues.id", "=", leagueId);
+}
+
+export function hostedBy(userId: string): LeagueFilter {
+  return (where) => where("leagues.hostId", "=", userId);
+}
+
 /** The leagues that show this user, including those that they left. */
 export function playedBy(userId: string): LeagueFilter {
   return (where) =>
@@ -13,6 +21,23 @@ export function playedBy(userId: string): LeagueFilter {
       "in",
       where.selectFrom("memberships").select("leagueId").where("userId", "=", userId),
     );
+}
+
+/** The leagues that this user hosts, or plays in and has not left. */
+export function currentFor(userId: string): LeagueFilter {
+  return (where) => {
+    const played = where
+      .selectFrom("memberships")
+      .select("leagueId")
+      .where("userId", "=", userId)
+      .where("leftAt", "is", null);
+    const hosted = where
+      .selectFrom("leagues as own")
+      .select("own.id as leagueId")
+      .where("own.hostId", "=", userId);
+    // A union, because PostgreSQL would answer an `or` by reading every league.
+    return where("leagues.id", "in", played.union(hosted));
+  };
 }
 
 /** Locks in id order, so that two writers never wait for each other. It closes nothing. */
@@ -33,4 +58,15 @@ export async function markChanged(
     .set(counter, (value) => value(counter, "+", 1))
     .where(isAnyOf(trx, "leagues.id", ids))
     .execute();
+}
+
+/** Changes a locked league, in the database and in place, and marks it changed. */
+export async function changeLeague(
+  trx: Trx,
+  league: LeagueRow,
+  change: Partial<LeagueRow> = {},
+): Promise<void> {
+  const changed = { ...change, version: league.version + 1 };
+  Object.assign(league, changed);
+  await trx.updateTable("leagues").set(changed).where("id", "=", league.id).execute();
 }

@@ -1,0 +1,92 @@
+import {
+  inBoardOrder,
+  openDays,
+  outlookOf,
+  sectionOf,
+  type Board,
+  type BoardMember,
+  type BoardUnit,
+} from "@step-league/core";
+import { isAnyOf } from "../../db/bulk";
+import type { Db } from "../../db/database";
+import { sumBy } from "../../lib/collections";
+import { isoOrNull } from "../../lib/time";
+import { leagueView, seasonOf } from "../leagues/league.view";
+import type { Reading } from "../leagues/reading";
+import { identityOf, nameOfUnit, passesOf, statusOf, type Member } from "../leagues/roster";
+import { loadLedger } from "../steps/ledger";
+import { dayView } from "./days.view";
+
+export async function buildBoard(db: Db, reading: Reading, dayIndex: number): Promise<Board> {
+  const { snapshot, audience, head } = reading;
+  const { league, members } = snapshot;
+  const finished = league.state === "finished";
+  const open = openDays(league, head.now);
+  const day = dayView(snapshot, dayIndex);
+  const season = seasonOf(league);
+  const [ledger, lastSyncs] = await Promise.all([
+    // Earlier open days are needed too, since they may spend a pass first.
+    loadLedger(db, snapshot, members, [open[0] ?? dayIndex, dayIndex]),
+    audience === "members" && !finished ? loadLastSyncs(db, members) : undefined,
+  ]);
+
+  function memberView(member: Member): BoardMember {
+    const { id, displayName, photoUrl } = identityOf(member, audience);
+    const { steps, source, arrivedAt } = ledger.entry(id, dayIndex);
+    const left = member.leftAt !== null;
+    const view: BoardMember = {
+      id,
+      displayName,
+      photoUrl,
+      steps,
+      source,
+      passesLeft: passesOf(league, member),
+      left,
+    };
+    if (audience === "members") {
+      view.userId = member.userId;
+      // Once a league is over for someone, it stops following their phone.
+      view.syncedAt = isoOrNull(finished || left ? arrivedAt : lastSyncs?.get(member.userId));
+    }
+    return view;
+  }
+
+  const units = snapshot.ranking.map(({ unit, rank, aheadBy }): BoardUnit => {
+    const players = unit.players.map(memberView);
+    const size = players.length;
+    const status = statusOf(unit);
+    const steps = sumBy(players, (player) => player.steps);
+    return {
+      id: unit.id,
+      name: nameOfUnit(unit, audience),
+      size,
+      status,
+      outOnDay: unit.outOnDay,
+      rank,
+      aheadBy,
+      totalSteps: unit.totalSteps,
+      lastDaySteps: unit.lastDaySteps,
+      steps,
+      section: sectionOf({ status, steps, size }, day.goal, finished),
+      outlook: open.length > 0 ? outlookOf(season, unit, dayIndex, ledger.stepsOf) : null,
+      members: players,
+    };
+  });
+  return {
+    league: leagueView(league, audience),
+    day,
+    openDays: open,
+    // A lobby's rows would jump about under the host's finger if they followed the steps.
+    units: league.state === "lobby" ? units : inBoardOrder(units, finished),
+  };
+}
+
+async function loadLastSyncs(db: Db, members: Member[]): Promise<Map<string | null, number | null>> {
+  const ids = members.flatMap((member) => member.userId ?? []);
+  const users = await db
+    .selectFrom("users")
+    .select(["id", "lastSyncAt"])
+    .where(isAnyOf(db, "users.id", ids))
+    .execute();
+  return new Map(users.map((user) => [user.id, user.lastSyncAt]));
+}

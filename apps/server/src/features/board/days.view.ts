@@ -1,0 +1,28 @@
+import { closesAt, dateOfDay, goalOn, type Day } from "@step-league/core";
+import { iso } from "../../lib/time";
+import type { Snapshot } from "../leagues/snapshot";
+
+export function dayView({ league, closedDays, holds, ranking }: Snapshot, dayIndex: number): Day {
+  const closed = closedDays[dayIndex - 1];
+  // A closed day keeps the deadline that it really had, whatever holds came later.
+  const deadline = closed?.closesAt ?? closesAt(league, dayIndex, holds);
+  return {
+    dayIndex,
+    date: dateOfDay(league, dayIndex),
+    goal: goalOn(league, dayIndex),
+    closesAt: iso(deadline),
+    held: deadline !== closesAt(league, dayIndex),
+    closed: closed !== undefined,
+    survivors: closed?.survivors ?? null,
+    eliminatedUnitIds: ranking.filter(({ unit }) => unit.outOnDay === dayIndex).map(({ unit }) => unit.id),
+  };
+}
+
+/** A league that finishes early drops its later days. */
+export function lastDayOf({ league }: Snapshot): number {
+  return league.state === "finished" ? league.closedDays : league.durationDays;
+}
+
+export function daysView(snapshot: Snapshot): Day[] {
+  return Array.from({ length: lastDayOf(snapshot) }, (_, index) => dayView(snapshot, index + 1));
+}

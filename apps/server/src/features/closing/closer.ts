@@ -1,0 +1,81 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { Context } from "../../context";
+import { isAnyOf } from "../../db/bulk";
+import type { LeagueRow } from "../../db/tables";
+import { MINUTE_MS } from "../../lib/time";
+import { lockLeagues, settle } from "./settle";
+
+// A batch holds the event loop on SQLite and its leagues' locks on PostgreSQL, so it stays short.
+const BATCH_LEAGUES = 100;
+const BATCH_PLAYERS = 2000;
+const RETRY_AFTER_MS = MINUTE_MS;
+
+/** Settles these leagues together or, failing that, one by one. Gives the errors of those that failed. */
+export async function settleEach(context: Context, leagueIds: string[]): Promise<Map<string, unknown>> {
+  const { db, clock, heartbeat } = context;
+  const ids = [...new Set(leagueIds)];
+  try {
+    await heartbeat.keepFresh();
+    await db
+      .transaction()
+      .execute((trx) => lockLeagues({ trx, clock }, () => isAnyOf(trx, "leagues.id", ids)));
+    return new Map();
+  } catch (error) {
+    if (ids.length === 1) return new Map(ids.map((id) => [id, error]));
+    const failures = [];
+    for (const id of ids) failures.push(...(await settleEach(context, [id])));
+    return new Map(failures);
+  }
+}
+
+/** Gives the timer's job: to close every overdue day, sharing the work with other processes. */
+export function createCloser(context: Context): (stopping: AbortSignal) => Promise<void> {
+  const { db, clock, heartbeat, log } = context;
+  const failedAt = new Map<string, number>();
+
+  async function closeBatch(): Promise<boolean> {
+    let batch: LeagueRow[] = [];
+    try {
+      await db.transaction().execute(async (trx) => {
+        const due = await trx
+          .selectFrom("leagues")
+          .selectAll()
+          .where("dueAt", "<=", clock())
+          .where((where) => where.not(isAnyOf(trx, "leagues.id", [...failedAt.keys()])))
+          .orderBy("dueAt")
+          .orderBy("id")
+          .limit(BATCH_LEAGUES)
+          .forNoKeyUpdate()
+          .skipLocked()
+          .execute();
+        batch = withinPlayerBudget(due);
+        await settle({ trx, clock }, batch);
+      });
+    } catch (error) {
+      if (batch.length === 0) throw error;
+      const ids = batch.map((league) => league.id);
+      for (const [leagueId, err] of await settleEach(context, ids)) {
+        log.error({ err, leagueId }, "A league failed to close, and is tried again each minute");
+        failedAt.set(leagueId, clock());
+      }
+    }
+    return batch.length > 0;
+  }
+
+  return async (stopping) => {
+    for (const [id, at] of failedAt) if (clock() - at >= RETRY_AFTER_MS) failedAt.delete(id);
+    while (!stopping.aborted) {
+      await heartbeat.keepFresh();
+      if (!(await closeBatch())) return;
+      // A read takes three turns of the event loop, and should wait for one batch, not three.
+      for (let turn = 0; turn < 4; turn++) await nextTurn();
+    }
+  };
+}
+
+function withinPlayerBudget(leagues: LeagueRow[]): LeagueRow[] {
+  let players = 0;
+  return leagues.filter(
+    (league) => (players += Math.min(league.joinCount, league.playerCap)) <= BATCH_PLAYERS,
+  );
+}

@@ -1,0 +1,32 @@
+import { sql } from "kysely";
+import { isAnyOf } from "../../db/bulk";
+import type { Trx } from "../../db/database";
+
+/**
+ * Fixes the steps that count on a date, for every member of these locked leagues or for one user.
+ * What was fixed earlier stays, and someone who has left adds nothing more.
+ */
+export async function recordContributions(
+  trx: Trx,
+  leagueIds: string[],
+  date: string,
+  onlyUserId?: string,
+): Promise<void> {
+  const members = trx
+    .selectFrom("memberships")
+    .leftJoin("samples", (join) =>
+      join
+        .onRef("samples.userId", "=", "memberships.userId")
+        .on("samples.date", "=", date)
+        .on("leftAt", "is", null),
+    )
+    .select(["leagueId", sql.val(date).as("date"), "id", sql`coalesce(steps, 0)`.as("steps")])
+    .select(["source", "sourceName", "arrivedAt"])
+    .where(isAnyOf(trx, "memberships.leagueId", leagueIds));
+  await trx
+    .insertInto("contributions")
+    .columns(["leagueId", "date", "membershipId", "steps", "source", "sourceName", "arrivedAt"])
+    .expression(onlyUserId ? members.where("memberships.userId", "=", onlyUserId) : members)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,48 @@
+import { isJoinCode, parseJoinCode } from "@step-league/core";
+import type { FastifyRequest } from "fastify";
+import type { App, Context } from "../../context";
+import { createLimit } from "../../http/limits";
+import { Refusal } from "../../http/refusal";
+import { MINUTE_MS } from "../../lib/time";
+import { isInsider } from "./access";
+import type { LeagueHead } from "./reader";
+
+/** Finds the league that a code names, or throws CODE_NOT_FOUND or RATE_LIMITED. */
+export type CodeLookup = (request: FastifyRequest, code: string) => Promise<LeagueHead>;
+
+const WRONG_CODES = { windowMs: 10 * MINUTE_MS, cause: "Too many wrong codes." };
+
+export function codeNotFound(): Refusal {
+  return new Refusal("CODE_NOT_FOUND", "Code not found", { field: "code" });
+}
+
+/**
+ * Every route that takes a code goes through here, so they share one limit on wrong ones. Past
+ * it a right code is refused too, or the answer would still tell a guesser which one was right.
+ */
+export function createCodeLookup(app: App, context: Context): CodeLookup {
+  const perAccount = createLimit(app, context, { ...WRONG_CODES, per: "account", max: 20 });
+  const perAddress = createLimit(app, context, { ...WRONG_CODES, per: "address", max: 60 });
+
+  // A page left open on a cancelled league is not guessing.
+  async function wasIssued(code: string): Promise<boolean> {
+    const issued = context.db.selectFrom("joinCodes").select("code").where("code", "=", code);
+    return isJoinCode(code) && (await issued.executeTakeFirst()) !== undefined;
+  }
+
+  return async (request, typed) => {
+    const { visitor } = request;
+    const code = parseJoinCode(typed);
+    const head = isJoinCode(code) ? await app.leagues.findByCode(code) : undefined;
+    const wrong = { increment: !head && !(await wasIssued(code)) };
+    try {
+      // The account first, so that one guesser cannot use up a whole office's allowance.
+      if (visitor) await perAccount(request, wrong);
+      await perAddress(request, wrong);
+    } catch (refusal) {
+      if (!head || !visitor || !isInsider(await app.leagues.snapshotOf(head), visitor.id)) throw refusal;
+    }
+    if (!head) throw codeNotFound();
+    return head;
+  };
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from "node:crypto";
+import type { Invite, Joined, JoinRequest } from "@step-league/core";
+import type { Db, Trx } from "../../db/database";
+import type { LeagueRow } from "../../db/tables";
+import type { Act } from "../../http/act";
+import { invalidInput, Refusal } from "../../http/refusal";
+import { lockAsAnyone, requireLobby } from "./access";
+import { codeNotFound } from "./codeLookup";
+import { leagueView } from "./league.view";
+import { changeLeague } from "./leagues.queries";
+import { requireRoomForLeague } from "./quota";
+import { memberFor, unitSizes, type Roster, type RosterUnit } from "./roster";
+import { addUnit, requireRoom, requireUnit } from "./units";
+
+export async function joinLeague(act: Act, leagueId: string, choice: JoinRequest): Promise<Joined> {
+  const roster = await lockAsAnyone(act, leagueId);
+  if (!roster) throw codeNotFound();
+  const { league } = roster;
+  const member = memberFor(roster, act.user.id);
+  if (member) return { league: leagueView(league), membershipId: member.id, unitId: member.unitId };
+
+  await requireFreeSeat(act.trx, roster, act.user.id);
+  if (league.hostId !== act.user.id) await requireRoomForLeague(act);
+  const unit = await chosenUnit(act.trx, roster, choice);
+  const membershipId = await seat(act, league, unit.id, roster.now);
+  return { league: leagueView(league), membershipId, unitId: unit.id };
+}
+
+/** Whoever reads this may be no more than a holder of the code, so they see what the public sees. */
+export async function describeInvite(db: Db, roster: Roster, userId: string): Promise<Invite> {
+  const { league } = roster;
+  const hostsRunningLeague = league.hostId === userId && league.state !== "lobby";
+  const alreadyMember = hostsRunningLeague || memberFor(roster, userId) !== undefined;
+  if (!alreadyMember) await requireFreeSeat(db, roster, userId);
+  return {
+    league: leagueView(league, "public"),
+    alreadyMember,
+    playerCount: roster.members.length,
+    units: unitSizes(roster, "public"),
+  };
+}
+
+/** Passes are dealt at Start. Gives the membership's id. */
+export async function seat(
+  { trx, user }: Act,
+  league: LeagueRow,
+  unitId: string,
+  now: number,
+): Promise<string> {
+  const id = randomUUID();
+  const joinOrder = league.joinCount + 1;
+  await changeLeague(trx, league, { joinCount: joinOrder });
+  await trx
+    .insertInto("memberships")
+    .values({ leagueId: league.id, id, userId: user.id, unitId, joinOrder, passesLeft: 0, joinedAt: now })
+    .execute();
+  return id;
+}
+
+async function requireFreeSeat(db: Db, { league, members }: Roster, userId: string): Promise<void> {
+  requireLobby(league);
+  const removal = await db
+    .selectFrom("removals")
+    .select("id")
+    .where("leagueId", "=", league.id)
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  if (removal && league.hostId !== userId) {
+    throw new Refusal(
+      "REMOVED_FROM_LEAGUE",
+      "The host removed you from this league. Ask them to let you back.",
+    );
+  }
+  if (members.length >= league.playerCap) throw new Refusal("LEAGUE_FULL", "League full");
+}
+
+async function chosenUnit(trx: Trx, roster: Roster, { unitId, unitName }: JoinRequest): Promise<RosterUnit> {
+  const { mode } = roster.league;
+  if (mode === "solo") return addUnit(trx, roster);
+  if (unitId && unitName) throw invalidInput("unitId", "Give either unitId or unitName, not both.");
+  if (unitName) return addUnit(trx, roster, unitName);
+  if (!unitId) throw invalidInput("unitId", `Pick a ${mode} to join, or name a new one.`);
+  const unit = requireUnit(roster, unitId);
+  requireRoom(roster, unit);
+  return unit;
+}

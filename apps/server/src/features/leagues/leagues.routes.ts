@@ -1,0 +1,95 @@
+import {
+  inviteSchema,
+  joinedSchema,
+  joinRequestSchema,
+  leagueSchema,
+  newLeagueSchema,
+  scheduleQuerySchema,
+  scheduleSchema,
+} from "@step-league/core";
+import type { App, Context } from "../../context";
+import { act, actOnce } from "../../http/act";
+import { NO_CONTENT } from "../../http/schemas";
+import { lockAsInsider } from "./access";
+import { createLeague, createRematch } from "./create.service";
+import { describeInvite, joinLeague } from "./join.service";
+import { leagueView } from "./league.view";
+import { leaveLeague } from "./leave.service";
+import { codeParams, leagueParams, readAsInsider, readByCode } from "./reading";
+import { describeSchedule } from "./schedule";
+
+const response = { 200: leagueSchema };
+
+export function leagueRoutes(app: App, context: Context): void {
+  app.post(
+    "/leagues",
+    { schema: { summary: "Create a league", body: newLeagueSchema, response } },
+    (request) => actOnce(context, request, (current) => createLeague(current, request.body)),
+  );
+
+  app.get(
+    "/leagues/:id",
+    { schema: { summary: "A league", params: leagueParams, response } },
+    async (request) => leagueView((await readAsInsider(request, request.params.id)).snapshot.league),
+  );
+
+  app.get(
+    "/schedule",
+    {
+      schema: {
+        summary: "When a league's days would close",
+        querystring: scheduleQuerySchema,
+        response: { 200: scheduleSchema },
+      },
+    },
+    async ({ query }) => describeSchedule(query, query.viewerZone, context.clock()),
+  );
+
+  app.get(
+    "/invites/:code",
+    { schema: { summary: "What a code would join", params: codeParams, response: { 200: inviteSchema } } },
+    async (request) => {
+      const { snapshot } = await readByCode(request, request.params.code);
+      return describeInvite(context.db, snapshot, request.user.id);
+    },
+  );
+
+  app.post(
+    "/leagues/join",
+    {
+      schema: {
+        summary: "Join a league by its code",
+        body: joinRequestSchema,
+        response: { 200: joinedSchema },
+      },
+    },
+    async (request) => {
+      const { id } = await app.lookUpCode(request, request.body.code);
+      return actOnce(context, request, (current) => joinLeague(current, id, request.body));
+    },
+  );
+
+  app.post(
+    "/leagues/:id/leave",
+    { schema: { summary: "Stop playing in a league", params: leagueParams, response: NO_CONTENT } },
+    async (request, reply) => {
+      await act(context, request, async (current) => {
+        const { league, now } = await lockAsInsider(current, request.params.id);
+        await leaveLeague(current.trx, league, current.user.id, now);
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    "/leagues/:id/rematch",
+    {
+      schema: {
+        summary: "Open a new lobby with a finished league's settings",
+        params: leagueParams,
+        response,
+      },
+    },
+    (request) => actOnce(context, request, (current) => createRematch(current, request.params.id)),
+  );
+}

@@ -1,0 +1,75 @@
+import type { Context } from "../../context";
+import { isAnyOf } from "../../db/bulk";
+import { batched } from "../../lib/batched";
+import { keyBy } from "../../lib/collections";
+import { createVersionedCache } from "../../lib/versionedCache";
+import { settleEach } from "../closing/closer";
+import { isDue } from "../closing/settle";
+import { loadSnapshot, type Snapshot } from "./snapshot";
+
+/** About 40 MB. */
+const MAX_CACHED_PLAYERS = 50_000;
+/** A league's own row and closed days weigh about as much as this many players. */
+const LEAGUE_WEIGHT = 5;
+
+/** What the database says, on every read, about whether anything cached is still true. */
+export interface LeagueHead {
+  id: string;
+  /** Changes with anything in the snapshot. */
+  version: string;
+  stepsVersion: number;
+  now: number;
+  /** A day is overdue, and closing it failed. */
+  stuck: boolean;
+}
+
+export interface LeagueReader {
+  findById(id: string): Promise<LeagueHead | undefined>;
+  findByCode(code: string): Promise<LeagueHead | undefined>;
+  snapshotOf(head: LeagueHead): Promise<Snapshot>;
+}
+
+/** Finding a league closes its overdue days first. Requests that arrive together share one query. */
+export function createLeagueReader(context: Context): LeagueReader {
+  const { db, clock } = context;
+  const snapshots = createVersionedCache<Snapshot>(
+    MAX_CACHED_PLAYERS,
+    (snapshot) => snapshot.members.length + LEAGUE_WEIGHT,
+  );
+  const settle = batched((ids: string[]) => settleEach(context, ids));
+
+  function finder(column: "id" | "code"): (key: string) => Promise<LeagueHead | undefined> {
+    const findAll = batched(async (keys: string[]) => {
+      const rows = await db
+        .selectFrom("leagues")
+        .select(["id", "code", "version", "stepsVersion", "dueAt"])
+        // A hold changes every league's deadlines without writing to any of them.
+        .select((select) =>
+          select
+            .selectFrom("holds")
+            .select((hold) => hold.fn.max("until").as("until"))
+            .as("held"),
+        )
+        .where(isAnyOf(db, `leagues.${column}`, [...new Set(keys)]))
+        .execute();
+      return keyBy(rows, (row) => row[column]);
+    });
+
+    async function find(key: string): Promise<LeagueHead | undefined> {
+      const row = (await findAll(key)).get(key);
+      if (!row) return undefined;
+      const now = clock();
+      const head = { id: row.id, version: `${row.version} ${row.held}`, stepsVersion: row.stepsVersion, now };
+      if (!isDue(row, now)) return { ...head, stuck: false };
+      const failures = await settle(row.id);
+      return failures.has(row.id) ? { ...head, stuck: true } : find(key);
+    }
+    return find;
+  }
+
+  return {
+    findById: finder("id"),
+    findByCode: finder("code"),
+    snapshotOf: (head) => snapshots(head.id, head.version, () => loadSnapshot(db, head.id)),
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  earliestOutDay,
+  firstDateIfStarted,
+  firstEarlyClose,
+  startBlockers,
+  UNIT_SIZE,
+  type LobbyCheck,
+} from "@step-league/core";
+import type { Db } from "../../db/database";
+import { keyBy } from "../../lib/collections";
+import { requireHost, requireLobby } from "../leagues/access";
+import { leagueView } from "../leagues/league.view";
+import type { Reading } from "../leagues/reading";
+import { identityOf, unitSizes } from "../leagues/roster";
+
+const MAX_NAMES = 12;
+const inWords = new Intl.ListFormat("en-GB");
+
+/** What the host should know before pressing Start. */
+export async function checkLobby(db: Db, { snapshot, head }: Reading, userId: string): Promise<LobbyCheck> {
+  const { league, members } = snapshot;
+  requireHost(league, userId);
+  requireLobby(league);
+  const [profiles, removed] = await Promise.all([
+    db
+      .selectFrom("memberships")
+      .innerJoin("users", "users.id", "memberships.userId")
+      .select(["memberships.id", "timezone", "lastSyncAt"])
+      .where("leagueId", "=", league.id)
+      .execute(),
+    db
+      .selectFrom("removals")
+      .innerJoin("users", "users.id", "removals.userId")
+      .select(["removals.id", "displayName"])
+      .where("leagueId", "=", league.id)
+      .orderBy("displayName")
+      .execute(),
+  ]);
+
+  const firstDate = firstDateIfStarted(league, head.now);
+  const zones = new Set(profiles.flatMap((profile) => profile.timezone ?? []));
+  const cutZones = [...zones].filter(
+    (zone) => firstEarlyClose({ ...league, startDate: firstDate }, zone) !== null,
+  );
+  const profileOf = keyBy(profiles, (profile) => profile.id);
+  const namesOf = (test: (profile: (typeof profiles)[number]) => boolean): string[] =>
+    members.flatMap((member) => {
+      const profile = profileOf.get(member.id);
+      return profile && test(profile) ? identityOf(member).displayName : [];
+    });
+
+  const units = unitSizes(snapshot);
+  const sizes = units.map((unit) => unit.size).filter((size) => size >= UNIT_SIZE[league.mode].min);
+  const smallest = sizes.length > 0 ? Math.min(...sizes) : UNIT_SIZE[league.mode].min;
+  const largest = Math.max(smallest, ...sizes);
+  const unsynced = namesOf((profile) => profile.lastSyncAt === null);
+  const cutShort = namesOf((profile) => cutZones.includes(profile.timezone ?? ""));
+
+  const warnings = [
+    smallest < largest &&
+      `Teams are uneven, from ${smallest} to ${largest} players. Ties go to total steps, which favours larger teams.`,
+    unsynced.length > 0 &&
+      `${listed(unsynced)} ${unsynced.length === 1 ? "has" : "have"} never synced steps.`,
+    cutShort.length > 0 &&
+      `Days close before 08:00 the next morning for ${listed(cutShort)}, leaving less time to walk and sync.`,
+    firstDate !== league.startDate && "The start date has passed, so day 1 will be tomorrow.",
+  ];
+  return {
+    blockers: startBlockers(leagueView(league), units),
+    warnings: warnings.filter((warning) => warning !== false),
+    firstDate,
+    earliestOutDay: earliestOutDay(league, smallest),
+    removed: removed.map(({ id, displayName }) => ({ id, displayName: displayName || "Unnamed player" })),
+  };
+}
+
+function listed(names: string[]): string {
+  const rest = names.length - MAX_NAMES;
+  return inWords.format(rest > 1 ? [...names.slice(0, MAX_NAMES), `${rest} others`] : names);
+}

@@ -1,0 +1,128 @@
+import {
+  balanceSchema,
+  idField,
+  leagueChangeSchema,
+  leagueSchema,
+  lobbyCheckSchema,
+  memberMoveSchema,
+  unitNamingSchema,
+  unitRefSchema,
+} from "@step-league/core";
+import type { FastifyReply } from "fastify";
+import type { App, Context } from "../../context";
+import { act, actOnce, type Act } from "../../http/act";
+import { NO_CONTENT } from "../../http/schemas";
+import { leagueParams as params, readAsInsider } from "../leagues/reading";
+import { checkLobby } from "./check.service";
+import { allowBack, moveMember, removeMember } from "./members.service";
+import { cancelLeague, changeSettings } from "./settings.service";
+import { startLeague } from "./start.service";
+import { balanceUnits, createUnit, removeUnit, renameUnit } from "./units.service";
+
+const unitParams = params.extend({ unitId: idField("Unit") });
+const memberParams = params.extend({ membershipId: idField("Player") });
+const removalParams = params.extend({ removalId: idField("Removal") });
+const aLeague = { 200: leagueSchema };
+const aUnit = { 200: unitRefSchema };
+
+export function lobbyRoutes(app: App, context: Context): void {
+  async function actQuietly(reply: FastifyReply, work: (current: Act) => Promise<void>): Promise<void> {
+    await act(context, reply.request, work);
+    return reply.code(204).send();
+  }
+
+  app.get(
+    "/leagues/:id/lobby",
+    { schema: { summary: "The host's check before Start", params, response: { 200: lobbyCheckSchema } } },
+    async (request) =>
+      checkLobby(context.db, await readAsInsider(request, request.params.id), request.user.id),
+  );
+
+  app.post(
+    "/leagues/:id/start",
+    { schema: { summary: "Start the league", params, response: aLeague } },
+    (request) => actOnce(context, request, (current) => startLeague(current, request.params.id)),
+  );
+
+  app.patch(
+    "/leagues/:id",
+    { schema: { summary: "Change a lobby's settings", params, body: leagueChangeSchema, response: aLeague } },
+    (request) => act(context, request, (current) => changeSettings(current, request.params.id, request.body)),
+  );
+
+  app.delete(
+    "/leagues/:id",
+    { schema: { summary: "Cancel a lobby", params, response: NO_CONTENT } },
+    (request, reply) => actQuietly(reply, (current) => cancelLeague(current, request.params.id)),
+  );
+
+  app.post(
+    "/leagues/:id/units",
+    { schema: { summary: "Add an empty unit", params, body: unitNamingSchema, response: aUnit } },
+    (request) =>
+      actOnce(context, request, (current) => createUnit(current, request.params.id, request.body.name)),
+  );
+
+  app.patch(
+    "/leagues/:id/units/:unitId",
+    { schema: { summary: "Rename a unit", params: unitParams, body: unitNamingSchema, response: aUnit } },
+    (request) => {
+      const { id, unitId } = request.params;
+      return act(context, request, (current) => renameUnit(current, id, unitId, request.body.name));
+    },
+  );
+
+  app.delete(
+    "/leagues/:id/units/:unitId",
+    { schema: { summary: "Remove an empty unit", params: unitParams, response: NO_CONTENT } },
+    ({ params: { id, unitId } }, reply) => actQuietly(reply, (current) => removeUnit(current, id, unitId)),
+  );
+
+  app.post(
+    "/leagues/:id/balance",
+    {
+      schema: {
+        summary: "Fill the units evenly",
+        params,
+        body: balanceSchema.nullish(),
+        response: NO_CONTENT,
+      },
+    },
+    ({ params: { id }, body }, reply) =>
+      actQuietly(reply, (current) => balanceUnits(current, id, body?.unitCount)),
+  );
+
+  app.patch(
+    "/leagues/:id/members/:membershipId",
+    {
+      schema: {
+        summary: "Move a player",
+        params: memberParams,
+        body: memberMoveSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ params: { id, membershipId }, body }, reply) =>
+      actQuietly(reply, (current) => moveMember(current, id, membershipId, body.unitId)),
+  );
+
+  app.delete(
+    "/leagues/:id/members/:membershipId",
+    {
+      schema: {
+        summary: "Remove a player, who then cannot rejoin",
+        params: memberParams,
+        response: NO_CONTENT,
+      },
+    },
+    ({ params: { id, membershipId } }, reply) =>
+      actQuietly(reply, (current) => removeMember(current, id, membershipId)),
+  );
+
+  app.delete(
+    "/leagues/:id/removed/:removalId",
+    { schema: { summary: "Allow a removed player back", params: removalParams, response: NO_CONTENT } },
+    ({ params: { id, removalId } }, reply) =>
+      actQuietly(reply, (current) => allowBack(current, id, removalId)),
+  );
+}

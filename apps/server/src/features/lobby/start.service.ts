@@ -1,0 +1,36 @@
+import { closesAt, firstDateIfStarted, needsPro, startBlockers, type League } from "@step-league/core";
+import type { Act } from "../../http/act";
+import { Refusal } from "../../http/refusal";
+import { lockLobbyAsHost } from "../leagues/access";
+import { isPro, leagueView } from "../leagues/league.view";
+import { changeLeague } from "../leagues/leagues.queries";
+import { unitSizes } from "../leagues/roster";
+import { deleteUnits } from "../leagues/units";
+
+export async function startLeague(act: Act, leagueId: string): Promise<League> {
+  const { trx } = act;
+  const roster = await lockLobbyAsHost(act, leagueId);
+  const { league, members, now } = roster;
+  const units = unitSizes(roster);
+  const blockers = startBlockers(leagueView(league), units);
+  if (blockers.length > 0) {
+    const lacksPro = !isPro(league) && needsPro({ mode: league.mode, playerCap: members.length });
+    throw new Refusal(lacksPro ? "PRO_REQUIRED" : "LEAGUE_NOT_READY", blockers.join(" "));
+  }
+
+  const emptyIds = units.filter((unit) => unit.size === 0).map((unit) => unit.id);
+  await deleteUnits(trx, leagueId, emptyIds);
+  await trx.deleteFrom("removals").where("leagueId", "=", leagueId).execute();
+  await trx
+    .updateTable("memberships")
+    .set({ passesLeft: league.passesPerPlayer })
+    .where("leagueId", "=", leagueId)
+    .execute();
+  const startDate = firstDateIfStarted(league, now);
+  await changeLeague(trx, league, {
+    state: "active",
+    startDate,
+    dueAt: closesAt({ ...league, startDate }, 1),
+  });
+  return leagueView(league);
+}

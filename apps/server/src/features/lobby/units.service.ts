@@ -1,0 +1,71 @@
+import { fillEvenly, unitCountRange } from "@step-league/core";
+import { updateMany } from "../../db/bulk";
+import type { Act } from "../../http/act";
+import { invalidInput, Refusal } from "../../http/refusal";
+import { lockLobbyAsHost } from "../leagues/access";
+import { changeLeague } from "../leagues/leagues.queries";
+import type { Roster } from "../leagues/roster";
+import { addUnit, deleteUnits, requireFreeName, requireUnit } from "../leagues/units";
+
+interface UnitRef {
+  id: string;
+  name: string;
+}
+
+export function requireGroups({ league }: Roster): void {
+  if (league.mode === "solo") throw invalidInput("mode", "A solo league has no duos or teams.");
+}
+
+async function lockGroups(act: Act, leagueId: string): Promise<Roster> {
+  const roster = await lockLobbyAsHost(act, leagueId);
+  requireGroups(roster);
+  await changeLeague(act.trx, roster.league);
+  return roster;
+}
+
+export async function createUnit(act: Act, leagueId: string, name: string): Promise<UnitRef> {
+  const { id } = await addUnit(act.trx, await lockGroups(act, leagueId), name);
+  return { id, name };
+}
+
+export async function renameUnit(act: Act, leagueId: string, unitId: string, name: string): Promise<UnitRef> {
+  const roster = await lockGroups(act, leagueId);
+  requireFreeName(roster, name, requireUnit(roster, unitId));
+  await updateMany(act.trx, "units", ["leagueId", "id"], [{ leagueId, id: unitId, name }]);
+  return { id: unitId, name };
+}
+
+export async function removeUnit(act: Act, leagueId: string, unitId: string): Promise<void> {
+  const unit = requireUnit(await lockGroups(act, leagueId), unitId);
+  if (unit.players.length > 0)
+    throw new Refusal("UNIT_NOT_EMPTY", `Move everyone out of ${unit.name} first.`);
+  await deleteUnits(act.trx, leagueId, [unitId]);
+}
+
+/** With no number given, keeps as near to the present number of units as the sizes allow. */
+export async function balanceUnits(act: Act, leagueId: string, asked: number | undefined): Promise<void> {
+  const { trx } = act;
+  const roster = await lockGroups(act, leagueId);
+  const { league, units, members } = roster;
+  const { min, max } = unitCountRange(league.mode, members.length);
+  const unitCount = asked ?? Math.min(Math.max(units.length, min), max);
+  if (unitCount < min || unitCount > max) {
+    const range = min === max ? min : `${min} to ${max}`;
+    throw invalidInput(
+      "unitCount",
+      `Number of ${league.mode}s must be ${range} for ${members.length} players.`,
+    );
+  }
+
+  while (units.length < unitCount) await addUnit(trx, roster);
+  const filled = fillEvenly(
+    units.map((unit) => unit.players),
+    unitCount,
+  );
+  const moves = units.flatMap(
+    (unit, index) => filled[index]?.map((player) => ({ leagueId, id: player.id, unitId: unit.id })) ?? [],
+  );
+  await updateMany(trx, "memberships", ["leagueId", "id"], moves);
+  const empty = units.filter((_, index) => filled[index]?.length === 0).map((unit) => unit.id);
+  await deleteUnits(trx, leagueId, empty.reverse().slice(0, units.length - unitCount));
+}

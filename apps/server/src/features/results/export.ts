@@ -1,0 +1,62 @@
+import { unitGoal } from "@step-league/core";
+import { stringify } from "csv-stringify/sync";
+import type { Db } from "../../db/database";
+import type { Reading } from "../leagues/reading";
+import { identityOf, nameOfUnit } from "../leagues/roster";
+import { daysBegun, loadRecord } from "./record";
+
+const COLUMNS = [
+  "Rank",
+  "Player",
+  "Unit",
+  "Day",
+  "Date",
+  "Goal",
+  "Steps",
+  "Source",
+  "Unit goal",
+  "Unit steps",
+  "Result",
+  "Paid the pass",
+  "Arrived (UTC)",
+  "Steps after the close",
+];
+
+/** One row for each player and each day that has begun, in rank order. */
+export async function exportLeague(db: Db, reading: Reading): Promise<string> {
+  const { snapshot } = reading;
+  const record = await loadRecord(db, reading, snapshot.units, daysBegun(reading));
+  const rows = snapshot.ranking.flatMap(({ unit, rank }) =>
+    unit.players.flatMap((member) =>
+      record
+        .history(unit, member)
+        .map((day) => [
+          rank,
+          identityOf(member).displayName,
+          nameOfUnit(unit),
+          day.dayIndex,
+          day.date,
+          day.goal,
+          day.steps,
+          day.source,
+          unitGoal(day.goal, unit.players.length),
+          day.unitSteps,
+          day.result ?? "out",
+          day.paidPass ? "yes" : null,
+          day.arrivedAt,
+          day.lateSteps,
+        ]),
+    ),
+  );
+  // Excel reads UTF-8 only after a byte order mark.
+  return stringify([COLUMNS, ...rows.map((row) => row.map(defused))], {
+    bom: true,
+    record_delimiter: "windows",
+    escape_formulas: true,
+  });
+}
+
+/** Where Excel splits columns at semicolons, text after one would start a cell of its own. */
+function defused<Cell>(cell: Cell): Cell | string {
+  return typeof cell === "string" ? cell.replace(/;(?=[\s"]*[=+\-@])/g, ";'") : cell;
+}

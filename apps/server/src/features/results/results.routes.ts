@@ -1,0 +1,87 @@
+import {
+  CUSTOM_RANGE,
+  dayResultsSchema,
+  idField,
+  playerHistorySchema,
+  recapSchema,
+  typedNumber,
+} from "@step-league/core";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+import type { App, Context } from "../../context";
+import { sendAnswer, toAnswer } from "../../http/answer";
+import { PUBLIC } from "../../http/schemas";
+import { requireHost } from "../leagues/access";
+import { codeParams, leagueParams, readAsInsider, readByCode, type Reading } from "../leagues/reading";
+import { exportLeague } from "./export";
+import { readDayResults, readHistory, readRecap } from "./results.service";
+
+/** Members reach results by the league's id, and the public the same results by its code. */
+const ENTRANCES = [
+  { path: "/leagues/:id", config: {}, params: leagueParams },
+  { path: "/live/:code", config: PUBLIC, params: codeParams },
+];
+
+function read(request: FastifyRequest): Promise<Reading> {
+  const params = request.params as { id: string } | { code: string };
+  return "id" in params ? readAsInsider(request, params.id) : readByCode(request, params.code);
+}
+
+export function resultRoutes(app: App, { db }: Context): void {
+  for (const { path, config, params } of ENTRANCES) {
+    app.get(
+      `${path}/days/:n`,
+      {
+        config,
+        schema: {
+          summary: "One day's results",
+          params: z.object({ ...params.shape, n: typedNumber("Day", 1, CUSTOM_RANGE.durationDays[1]) }),
+          response: { 200: dayResultsSchema },
+        },
+      },
+      async (request, reply) =>
+        sendAnswer(
+          reply,
+          toAnswer({ results: await readDayResults(db, await read(request), request.params.n) }),
+        ),
+    );
+
+    app.get(
+      `${path}/players/:membershipId`,
+      {
+        config,
+        schema: {
+          summary: "One player's history",
+          params: z.object({ ...params.shape, membershipId: idField("Player") }),
+          response: { 200: playerHistorySchema },
+        },
+      },
+      async (request, reply) =>
+        sendAnswer(reply, toAnswer(await readHistory(db, await read(request), request.params.membershipId))),
+    );
+
+    app.get(
+      `${path}/recap`,
+      {
+        config,
+        schema: { summary: "A finished Pro league's recap", params, response: { 200: recapSchema } },
+      },
+      async (request, reply) => sendAnswer(reply, toAnswer(await readRecap(db, await read(request)))),
+    );
+  }
+
+  app.get(
+    "/leagues/:id/export.csv",
+    { schema: { summary: "The host's spreadsheet, one row per player and day", params: leagueParams } },
+    async (request, reply) => {
+      const reading = await read(request);
+      const { league } = reading.snapshot;
+      requireHost(league, request.user.id);
+      const csv = await exportLeague(db, reading);
+      return reply
+        .type("text/csv; charset=utf-8")
+        .header("content-disposition", `attachment; filename="league-${league.code}.csv"`)
+        .send(csv);
+    },
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  goalOn,
+  longestStreak,
+  unitGoal,
+  type PlayerHistory,
+  type Recap,
+  type UnitResult,
+} from "@step-league/core";
+import type { Db } from "../../db/database";
+import { notFound, Refusal } from "../../http/refusal";
+import { groupBy, sumBy } from "../../lib/collections";
+import { lastDayOf } from "../board/days.view";
+import { isPro } from "../leagues/league.view";
+import type { Reading } from "../leagues/reading";
+import { identityOf, nameOfUnit } from "../leagues/roster";
+import { daysBegun, loadRecord } from "./record";
+
+/** The units that were still in on that day, those nearest to or furthest past the goal first. */
+export async function readDayResults(db: Db, reading: Reading, dayIndex: number): Promise<UnitResult[]> {
+  const { snapshot, audience } = reading;
+  if (dayIndex > lastDayOf(snapshot)) throw notFound("Day");
+  const units = snapshot.ranking
+    .map(({ unit }) => unit)
+    .filter((unit) => unit.players.length > 0 && (unit.outOnDay ?? dayIndex) >= dayIndex);
+  const record = await loadRecord(db, reading, units, [dayIndex, dayIndex]);
+
+  const results = units.map((unit): UnitResult => {
+    const day = record.unitDay(unit, dayIndex);
+    return {
+      unitId: unit.id,
+      name: nameOfUnit(unit, audience),
+      goal: unitGoal(goalOn(snapshot.league, dayIndex), unit.players.length),
+      steps: day.steps,
+      result: day.result ?? "pending",
+      members: unit.players.map((member) =>
+        Object.assign(identityOf(member, audience), record.contribution(member, dayIndex, day)),
+      ),
+    };
+  });
+  return results.sort((a, b) => b.steps / b.goal - a.steps / a.goal);
+}
+
+export async function readHistory(db: Db, reading: Reading, membershipId: string): Promise<PlayerHistory> {
+  const { members, units } = reading.snapshot;
+  const member = members.find((each) => each.id === membershipId);
+  const unit = units.find((each) => each.id === member?.unitId);
+  if (!member || !unit) throw notFound("Player");
+  const record = await loadRecord(db, reading, [unit], daysBegun(reading));
+  return { ...identityOf(member, reading.audience), unitId: unit.id, days: record.history(unit, member) };
+}
+
+export async function readRecap(db: Db, { snapshot, audience }: Reading): Promise<Recap> {
+  const { league, units, ranking, closedDays } = snapshot;
+  if (league.state !== "finished") {
+    throw new Refusal("LEAGUE_NOT_FINISHED", "The recap is ready once the league has finished.");
+  }
+  if (!isPro(league)) throw new Refusal("PRO_REQUIRED", "The season recap comes with Pro.");
+  const rows = await db
+    .selectFrom("dayResults")
+    .select(["unitId", "result"])
+    .where("leagueId", "=", league.id)
+    .orderBy("dayIndex")
+    .execute();
+  const resultsOf = groupBy(rows, (row) => row.unitId);
+  return {
+    totalSteps: sumBy(units, (unit) => unit.totalSteps),
+    units: ranking.map(({ unit }) => ({
+      id: unit.id,
+      name: nameOfUnit(unit, audience),
+      totalSteps: unit.totalSteps,
+      longestStreak: longestStreak(resultsOf.get(unit.id)?.map((row) => row.result) ?? []),
+    })),
+    eliminationsByDay: closedDays.map(({ dayIndex }) => ({
+      dayIndex,
+      players: sumBy(units, (unit) => (unit.outOnDay === dayIndex ? unit.players.length : 0)),
+    })),
+  };
+}

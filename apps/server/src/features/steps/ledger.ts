@@ -1,0 +1,88 @@
+import { dateOfDay, type StepSource, type StepsOf } from "@step-league/core";
+import { isAnyOf } from "../../db/bulk";
+import type { Db } from "../../db/database";
+import type { ContributionRow } from "../../db/tables";
+import type { Member } from "../leagues/roster";
+import type { Snapshot } from "../leagues/snapshot";
+
+/** One member's steps on one day, as they count in the league. */
+export interface Entry {
+  steps: number;
+  source: StepSource | null;
+  sourceName: string | null;
+  arrivedAt: number | null;
+  syncedAt: number | null;
+  /** A higher figure that came too late to count. */
+  lateSteps: number | null;
+}
+
+export interface Ledger {
+  entry(membershipId: string, dayIndex: number): Entry;
+  stepsOf: StepsOf;
+}
+
+const NOTHING: Entry = {
+  steps: 0,
+  source: null,
+  sourceName: null,
+  arrivedAt: null,
+  syncedAt: null,
+  lateSteps: null,
+};
+
+/** The steps of these members from one day to another: as recorded where they are fixed, else as last sent. */
+export async function loadLedger(
+  db: Db,
+  snapshot: Snapshot,
+  members: readonly Member[],
+  [firstDay, lastDay]: [number, number],
+): Promise<Ledger> {
+  const { league } = snapshot;
+  const days = new Map<string, Map<string, Entry>>();
+  for (let day = firstDay; day <= lastDay; day++) days.set(dateOfDay(league, day), new Map());
+  const dates = [...days.keys()];
+
+  const membershipOf = new Map<string, string>();
+  for (const { id, userId, leftAt } of members) if (userId && leftAt === null) membershipOf.set(userId, id);
+  const [samples, recorded] = await Promise.all([
+    db
+      .selectFrom("samples")
+      .selectAll()
+      .where(isAnyOf(db, "samples.userId", [...membershipOf.keys()]))
+      .where(isAnyOf(db, "samples.date", dates))
+      .execute(),
+    firstDay > league.closedDays ? snapshot.recordedEarly : loadRecorded(db, league.id, members, dates),
+  ]);
+
+  for (const { userId, date, steps, source, sourceName, arrivedAt, syncedAt } of samples) {
+    const entry = { steps, source, sourceName, arrivedAt, syncedAt, lateSteps: null };
+    days.get(date)?.set(membershipOf.get(userId) ?? "", entry);
+  }
+  for (const { membershipId, date, steps, source, sourceName, arrivedAt } of recorded) {
+    const sent = days.get(date)?.get(membershipId) ?? NOTHING;
+    const lateSteps = sent.steps > steps ? sent.steps : null;
+    days
+      .get(date)
+      ?.set(membershipId, { steps, source, sourceName, arrivedAt, syncedAt: sent.syncedAt, lateSteps });
+  }
+
+  const inOrder = [...days.values()];
+  const entry = (id: string, dayIndex: number): Entry => inOrder[dayIndex - firstDay]?.get(id) ?? NOTHING;
+  return { entry, stepsOf: (id, dayIndex) => entry(id, dayIndex).steps };
+}
+
+function loadRecorded(
+  db: Db,
+  leagueId: string,
+  members: readonly Member[],
+  dates: string[],
+): Promise<Omit<ContributionRow, "leagueId">[]> {
+  const ids = members.map((member) => member.id);
+  return db
+    .selectFrom("contributions")
+    .select(["membershipId", "date", "steps", "source", "sourceName", "arrivedAt"])
+    .where("leagueId", "=", leagueId)
+    .where(isAnyOf(db, "contributions.date", dates))
+    .where(isAnyOf(db, "contributions.membershipId", ids))
+    .execute();
+}

@@ -1,0 +1,91 @@
+import {
+  dateIn,
+  dayOfDate,
+  isProForGood,
+  needsPro,
+  passesGainedWithPro,
+  TIERS,
+  withinFreeTier,
+  type LeagueSettings,
+} from "@step-league/core";
+import type { Trx } from "../../db/database";
+import type { LeagueRow } from "../../db/tables";
+import type { Act } from "../../http/act";
+import { isPro } from "../leagues/league.view";
+import { changeLeague } from "../leagues/leagues.queries";
+import { readWallet, spendCredit } from "./wallet";
+
+// The leagues passed in here come from `lockLeagues`, and are changed in place.
+
+/** Host Pro is used before any credit, and a credit only if the settings need it. */
+export async function proForNewLeague(
+  { trx, user }: Act,
+  settings: LeagueSettings,
+  now: number,
+): Promise<Pick<LeagueRow, "proSource" | "dueAt">> {
+  const { hostProUntil } = await readWallet(trx, user.id, now);
+  if (hostProUntil) return { proSource: "host", dueAt: hostProUntil };
+  if (!needsPro(settings)) return { proSource: "none", dueAt: null };
+  await spendCredit(trx, user.id);
+  return { proSource: "league", dueAt: null };
+}
+
+/** Makes a league Pro, or if it already is, changes only what pays for it. */
+export async function makePro(
+  trx: Trx,
+  league: LeagueRow,
+  proSource: "league" | "host",
+  now: number,
+): Promise<void> {
+  const gains = isPro(league) ? {} : await grantGains(trx, league, now);
+  const dueAt = league.state === "lobby" ? null : league.dueAt;
+  await changeLeague(trx, league, { ...gains, proSource, dueAt });
+}
+
+/** Brings leagues into line with their host's subscription, after it or the host has changed. */
+export async function applyHostPro(
+  trx: Trx,
+  leagues: LeagueRow[],
+  hostProUntil: number | null,
+  now: number,
+): Promise<void> {
+  for (const league of leagues.filter((each) => !isProForGood(each))) {
+    if (hostProUntil === null) {
+      if (isPro(league)) await dropLapsedHostPro(trx, league);
+      continue;
+    }
+    await makePro(trx, league, "host", now);
+    if (league.state === "lobby") await changeLeague(trx, league, { dueAt: hostProUntil });
+  }
+}
+
+/** Nobody is removed: Start is refused for as long as the lobby is too big. */
+export function dropLapsedHostPro(trx: Trx, lobby: LeagueRow): Promise<void> {
+  return changeLeague(trx, lobby, { ...withinFreeTier(lobby), proSource: "none", dueAt: null });
+}
+
+async function grantGains(trx: Trx, league: LeagueRow, now: number): Promise<Partial<LeagueRow>> {
+  if (league.state === "lobby") return TIERS.pro;
+  if (league.state === "finished") return {};
+
+  const gained = passesGainedWithPro(league.passesPerPlayer);
+  const stillIn = trx
+    .selectFrom("units")
+    .select("id")
+    .where("leagueId", "=", league.id)
+    .where("outOnDay", "is", null);
+  await trx
+    .updateTable("memberships")
+    .set("passesLeft", (value) => value("passesLeft", "+", gained))
+    .where("leagueId", "=", league.id)
+    .where("leftAt", "is", null)
+    .where("unitId", "in", stillIn)
+    .execute();
+  return {
+    playerCap: TIERS.pro.playerCap,
+    passesPerPlayer: league.passesPerPlayer + gained,
+    // They cover only tomorrow onward, so that nobody buys a rescue.
+    lockedPasses: gained,
+    passesUnlockDay: dayOfDate(league, dateIn(league.timezone, now)) + 1,
+  };
+}

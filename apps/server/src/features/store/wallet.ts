@@ -1,0 +1,53 @@
+import type { Entitlements } from "@step-league/core";
+import type { Db, Trx } from "../../db/database";
+import type { WalletRow } from "../../db/tables";
+import { Refusal } from "../../http/refusal";
+import { isoOrNull } from "../../lib/time";
+
+// A wallet is written only while its user's row is locked.
+
+type Wallet = Omit<WalletRow, "userId">;
+
+/** `hostProUntil` is null once it has lapsed. */
+export async function readWallet(db: Db, userId: string, now: number): Promise<Wallet> {
+  const stored = await db.selectFrom("wallets").selectAll().where("userId", "=", userId).executeTakeFirst();
+  const { leagueProCredits = 0, supplyDrops = 0, hostProUntil = null } = stored ?? {};
+  return {
+    leagueProCredits,
+    supplyDrops,
+    hostProUntil: hostProUntil && hostProUntil > now ? hostProUntil : null,
+  };
+}
+
+export async function readEntitlements(db: Db, userId: string, now: number): Promise<Entitlements> {
+  const wallet = await readWallet(db, userId, now);
+  return { ...wallet, hostProUntil: isoOrNull(wallet.hostProUntil) };
+}
+
+/** Adds the counts, and replaces `hostProUntil` if it is given. */
+export async function addToWallet(trx: Trx, userId: string, gain: Partial<Wallet>): Promise<void> {
+  const { leagueProCredits = 0, supplyDrops = 0, hostProUntil } = gain;
+  await trx
+    .insertInto("wallets")
+    .values({ userId, leagueProCredits, supplyDrops, hostProUntil })
+    .onConflict((conflict) =>
+      conflict.column("userId").doUpdateSet((sum) => ({
+        leagueProCredits: sum("wallets.leagueProCredits", "+", leagueProCredits),
+        supplyDrops: sum("wallets.supplyDrops", "+", supplyDrops),
+        hostProUntil,
+      })),
+    )
+    .execute();
+}
+
+export async function spendCredit(trx: Trx, userId: string): Promise<void> {
+  await trx
+    .updateTable("wallets")
+    .set("leagueProCredits", (value) => value("leagueProCredits", "-", 1))
+    .where("userId", "=", userId)
+    .where("leagueProCredits", ">", 0)
+    .returning("userId")
+    .executeTakeFirstOrThrow(
+      () => new Refusal("PRO_REQUIRED", "Teams, more than 20 players and more than 1 pass need League Pro."),
+    );
+}
