@@ -1,7 +1,14 @@
-module.exports = {
+// On the web a worklet is a plain function, so the copy of its source that phones need is left out.
+const WEB_WORKLETS = [
+  "react-native-worklets/plugin",
+  { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+];
+
+module.exports = (api) => ({
   presets: [
     // zustand's middleware reads import.meta, which would leave the web page blank.
     ["babel-preset-expo", { jsxImportSource: "nativewind", unstable_transformImportMeta: true }],
     "nativewind/babel",
   ],
-};
+  plugins: api.caller((caller) => caller?.platform === "web") ? [WEB_WORKLETS] : [],
+});

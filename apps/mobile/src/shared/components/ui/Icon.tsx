@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { textColor, type ColorName } from "@/shared/theme/tokens";
 
+/** Write each name out whole: the web build keeps only the icons that the source quotes. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
