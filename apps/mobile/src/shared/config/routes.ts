@@ -15,11 +15,7 @@ export const routes = {
   lobby: (id: string) => page(`/league/${id}/lobby`),
   editLeague: (id: string) => page(`/league/${id}/edit`),
   board: (id: string) => page(`/league/${id}/board`),
-  days: (id: string) => page(`/league/${id}/days`),
-  day: (id: string, dayIndex: number) => page(`/league/${id}/day/${dayIndex}`),
-  player: (id: string, membershipId: string) => page(`/league/${id}/player/${membershipId}`),
   champion: (id: string) => page(`/league/${id}/champion`),
-  recap: (id: string) => page(`/league/${id}/recap`),
   plan: page("/plan"),
   journey: page("/journey"),
   store: page("/store"),
@@ -27,6 +23,28 @@ export const routes = {
   privacy: page("/privacy"),
   stepAccess: page("/step-access"),
 };
+
+/** The pages that the app and the live page both have. */
+export interface LeaguePages {
+  board: Href;
+  days: Href;
+  day: (dayIndex: number) => Href;
+  player: (membershipId: string) => Href;
+  champion: Href;
+  recap: Href;
+}
+
+const pagesUnder = (root: Href, board: Href): LeaguePages => ({
+  board,
+  days: page(`${root}/days`),
+  day: (dayIndex) => page(`${root}/day/${dayIndex}`),
+  player: (membershipId) => page(`${root}/player/${membershipId}`),
+  champion: page(`${root}/champion`),
+  recap: page(`${root}/recap`),
+});
+
+export const leaguePages = (id: string): LeaguePages => pagesUnder(page(`/league/${id}`), routes.board(id));
+export const livePages = (code: string): LeaguePages => pagesUnder(routes.watch(code), routes.watch(code));
 
 /** Where opening a league leads. */
 export function leagueRoute({ id, state }: Pick<League, "id" | "state">): Href {

@@ -1,4 +1,4 @@
-import { dateIn, isKnownZone } from "@step-league/core";
+import { dateIn, isKnownZone, wallClock } from "@step-league/core";
 import { deviceZone } from "@/shared/platform/deviceZone";
 import { plural } from "./numbers";
 
@@ -23,6 +23,12 @@ export function localDate(instant: Instant): string {
   return isKnownZone(zone)
     ? dateIn(zone, moment.getTime())
     : dateIn("UTC", moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS);
+}
+
+/** The instant at which a date begins on the viewer's own clock. */
+export function localMidnight(date: string): number {
+  const zone = deviceZone();
+  return isKnownZone(zone) ? wallClock(zone, date, 0) : new Date(`${date}T00:00`).getTime();
 }
 
 const clocks = new Map<string, Intl.DateTimeFormat>();

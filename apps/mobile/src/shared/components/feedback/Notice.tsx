@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { tint } from "@/shared/theme/tokens";
 import { Icon, type IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -12,13 +12,22 @@ interface NoticeProps {
   message: string;
   /** A button or two, under the message. */
   children?: ReactNode;
+  /** Makes the whole notice a button. */
+  onPress?: () => void;
 }
 
-export function Notice({ tone = "info", icon, title, message, children }: NoticeProps): ReactElement {
+export function Notice({
+  tone = "info",
+  icon,
+  title,
+  message,
+  children,
+  onPress,
+}: NoticeProps): ReactElement {
   const { color } = TONES[tone];
-  return (
+  const notice = (
     <View
-      role={tone === "danger" ? "alert" : undefined}
+      role={tone === "danger" && !onPress ? "alert" : undefined}
       className="flex-row gap-3 rounded-lg border p-3"
       style={{ backgroundColor: tint(color, 0.08), borderColor: tint(color, 0.3) }}
     >
@@ -32,6 +41,14 @@ export function Notice({ tone = "info", icon, title, message, children }: Notice
         <Text variant="small">{message}</Text>
         {children ? <View className="gap-2 pt-2">{children}</View> : null}
       </View>
+      {onPress && <Icon name="chevron-forward" color="muted" />}
     </View>
+  );
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
+      {notice}
+    </Pressable>
+  ) : (
+    notice
   );
 }

@@ -1,0 +1,1 @@
+export { LeagueTabs as default } from "@/features/board/components/LeagueTabs";

@@ -1,0 +1,1 @@
+export { MemberBoardScreen as default } from "@/features/league/components/MemberBoardScreen";

@@ -1,0 +1,1 @@
+export { MemberDaysScreen as default } from "@/features/league/components/MemberDaysScreen";

@@ -1,0 +1,1 @@
+export { MemberChampionScreen as default } from "@/features/league/components/MemberChampionScreen";

@@ -1,0 +1,1 @@
+export { LiveTabs as default } from "@/features/live/components/LiveTabs";

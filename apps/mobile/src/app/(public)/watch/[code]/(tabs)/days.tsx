@@ -1,0 +1,1 @@
+export { LiveDaysScreen as default } from "@/features/live/components/LiveDaysScreen";

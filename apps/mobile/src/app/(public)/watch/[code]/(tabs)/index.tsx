@@ -1,0 +1,1 @@
+export { LiveBoardScreen as default } from "@/features/live/components/LiveBoardScreen";

@@ -1,0 +1,1 @@
+export { ChampionScreen as default } from "@/features/champion/components/ChampionScreen";

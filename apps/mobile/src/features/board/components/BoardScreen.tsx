@@ -1,0 +1,44 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { QueryView } from "@/shared/components/feedback/QueryView";
+import { Screen } from "@/shared/components/layout/Screen";
+import { useBoard } from "../hooks/useBoard";
+import { useChampionAtFinish } from "../hooks/useChampionAtFinish";
+import { useIsWide } from "../hooks/useIsWide";
+import { useLeagueSource } from "../hooks/useLeagueSource";
+import { BoardView } from "./BoardView";
+import { ListSkeleton } from "./ListSkeleton";
+
+// What only a member has comes in from outside, so that the live page loads none of it.
+interface BoardScreenProps {
+  header: ReactNode;
+  syncStatus?: ReactNode;
+  beforeRefresh?: () => Promise<unknown>;
+}
+
+export function BoardScreen({ header, syncStatus, beforeRefresh }: BoardScreenProps): ReactElement {
+  const { queryKey } = useLeagueSource();
+  const queryClient = useQueryClient();
+  const query = useBoard();
+  const wide = useIsWide();
+  useChampionAtFinish(query.data?.league.state);
+
+  const refresh = async (): Promise<void> => {
+    await beforeRefresh?.();
+    await queryClient.invalidateQueries({ queryKey });
+  };
+
+  return (
+    <Screen
+      title={query.data?.league.name}
+      header={header}
+      scroll={false}
+      width={wide ? "full" : "regular"}
+      inTabs
+    >
+      <QueryView query={query} skeleton={<ListSkeleton blocks={["h-52", "h-32", "h-[340px]"]} />}>
+        {(board) => <BoardView todays={board} syncStatus={syncStatus} onRefresh={refresh} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Avatar } from "@/shared/components/ui/Avatar";
+import { Text } from "@/shared/components/ui/Text";
+import { useOpenPlayer } from "../hooks/useOpenPlayer";
+import { Tags } from "./Tag";
+
+interface PlayerRowProps {
+  player: { id: string; displayName: string; photoUrl: string | null };
+  isViewer: boolean;
+  greyed?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Tags, under the name. */
+  children?: ReactNode;
+}
+
+/** A player in any list. It opens their history. */
+export function PlayerRow({
+  player,
+  isViewer,
+  greyed,
+  leading,
+  trailing,
+  children,
+}: PlayerRowProps): ReactElement {
+  const openPlayer = useOpenPlayer();
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Opens their history"
+      onPress={() => openPlayer(player.id)}
+      className="min-h-[58px] flex-row items-center gap-2 px-3 py-2 active:bg-raised"
+    >
+      {leading}
+      <Avatar name={player.displayName} photoUrl={player.photoUrl} size={36} greyed={greyed} />
+      <View className="flex-1 gap-0.5 pl-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text weight="semibold" color={greyed ? "muted" : "ink"} numberOfLines={1} className="shrink">
+            {player.displayName}
+          </Text>
+          {isViewer && (
+            <Text variant="label" color="brand">
+              You
+            </Text>
+          )}
+        </View>
+        {children ? <Tags>{children}</Tags> : null}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}

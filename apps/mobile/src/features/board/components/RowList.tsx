@@ -1,0 +1,30 @@
+import { useState, type ReactElement, type Ref } from "react";
+import { FlatList, RefreshControl, type FlatListProps } from "react-native";
+import { colors } from "@/shared/theme/tokens";
+
+interface RowListProps<Item> extends Omit<FlatListProps<Item>, "onRefresh" | "contentContainerStyle"> {
+  ref?: Ref<FlatList<Item>>;
+  onRefresh: () => Promise<unknown>;
+  /** Keeps the list from jumping while a search shortens it. */
+  minHeight?: number;
+}
+
+/** A virtualised list with a screen's margins and pull to refresh. */
+export function RowList<Item>({ onRefresh, minHeight, ...list }: RowListProps<Item>): ReactElement {
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <FlatList
+      tabIndex={0}
+      initialNumToRender={16}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: 20, paddingTop: 4, paddingBottom: 24, minHeight }}
+      refreshControl={<RefreshControl refreshing={refreshing} tintColor={colors.brand} onRefresh={refresh} />}
+      {...list}
+    />
+  );
+}

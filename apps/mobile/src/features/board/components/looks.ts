@@ -1,0 +1,15 @@
+import type { IconName } from "@/shared/components/ui/Icon";
+import type { ColorName } from "@/shared/theme/tokens";
+import type { Section } from "../services/standings";
+
+export interface Look {
+  label: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+export const SECTIONS: Record<Section, Look> = {
+  safe: { label: "Safe", icon: "shield-checkmark", color: "success" },
+  walking: { label: "Still to walk", icon: "walk", color: "warning" },
+  out: { label: "Out", icon: "close-circle", color: "danger" },
+};

@@ -1,0 +1,24 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { ApiError } from "@/shared/api/ApiError";
+import type { LeagueSource } from "../api/leagueSource";
+import { useLeagueSource } from "./useLeagueSource";
+
+const POLL_MS = 10_000;
+
+/** Keeps part of a league fresh while its screen is in front. TanStack Query pauses while the app is hidden. */
+export function useLeagueQuery<Data>(
+  key: readonly (string | number)[],
+  read: (source: LeagueSource) => Promise<Data>,
+): UseQueryResult<Data> {
+  const source = useLeagueSource();
+  const inFront = useIsFocused();
+  return useQuery({
+    queryKey: [...source.queryKey, ...key],
+    queryFn: () => read(source),
+    enabled: inFront,
+    // Asking again for a wrong code would use up the guesses of everyone at this address.
+    refetchInterval: ({ state: { error } }) =>
+      error instanceof ApiError && error.status === 404 ? false : POLL_MS,
+  });
+}

@@ -1,0 +1,14 @@
+import type { Board } from "@step-league/core";
+import { findSeat, type Seat } from "../services/standings";
+import { useLeagueSource } from "./useLeagueSource";
+
+/** The viewer's own place. Null for a spectator, and for a host who doesn't play. */
+export function useSeat(board: Board | undefined): Seat | null {
+  const { userId } = useLeagueSource();
+  return board && userId ? findSeat(board, (member) => member.userId === userId && !member.left) : null;
+}
+
+export function useIsHost(board: Board | undefined): boolean {
+  const { userId } = useLeagueSource();
+  return userId !== null && board?.league.hostId === userId;
+}

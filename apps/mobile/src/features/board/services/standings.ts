@@ -1,0 +1,71 @@
+import type { Board, BoardMember, BoardUnit } from "@step-league/core";
+import { matchesSearch } from "@/shared/format/names";
+
+export type Section = BoardUnit["section"];
+
+/** A player's place in a league. */
+export interface Seat {
+  unit: BoardUnit;
+  member: BoardMember;
+}
+
+export interface StandingsRow {
+  kind: "unit";
+  key: string;
+  unit: BoardUnit;
+  /** Counts down the whole Board, so a search renumbers nobody. It is the rank once a unit is out. */
+  position: number;
+}
+
+export type StandingsItem =
+  | StandingsRow
+  | { kind: "heading"; key: string; section: Section; count: number }
+  | { kind: "cutLine"; key: string };
+
+export function findSeat(board: Board, isWanted: (member: BoardMember) => boolean): Seat | null {
+  for (const unit of board.units) {
+    const member = unit.members.find(isWanted);
+    if (member) return { unit, member };
+  }
+  return null;
+}
+
+/** False in the lobby, before day 1 opens and after the finish. */
+export function isInPlay(board: Board): boolean {
+  return board.openDays.includes(board.day.dayIndex);
+}
+
+export function countPlayers(units: readonly BoardUnit[]): number {
+  return units.reduce((count, unit) => count + unit.size, 0);
+}
+
+export function standingsRows(board: Board): StandingsRow[] {
+  return board.units
+    .filter((unit) => unit.size > 0)
+    .map((unit, index) => ({ kind: "unit", key: unit.id, unit, position: index + 1 }));
+}
+
+/** The Board's list. While a day is in play it has three sections, with the cut line under Safe. */
+export function standingsItems(board: Board, search: string): StandingsItem[] {
+  const rows = standingsRows(board).filter(({ unit }) =>
+    [unit.name, ...unit.members.map((member) => member.displayName)].some((name) =>
+      matchesSearch(name, search),
+    ),
+  );
+  const listed = (section: Section, evenIfEmpty = false): StandingsItem[] => {
+    const own = rows.filter(({ unit }) => unit.section === section);
+    return own.length > 0 || evenIfEmpty
+      ? [{ kind: "heading", key: section, section, count: own.length }, ...own]
+      : [];
+  };
+
+  if (board.league.state === "finished") return [...listed("safe"), ...listed("out")];
+  if (!isInPlay(board)) return rows;
+  if (search.trim()) return [...listed("safe"), ...listed("walking"), ...listed("out")];
+  return [
+    ...listed("safe", true),
+    { kind: "cutLine", key: "cutLine" },
+    ...listed("walking", true),
+    ...listed("out"),
+  ];
+}

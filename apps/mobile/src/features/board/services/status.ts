@@ -1,0 +1,149 @@
+import { addDays, goalOn, stepsShort, unitGoal, type Board, type Day } from "@step-league/core";
+import { formatDate, formatDuration, localMidnight } from "@/shared/format/dates";
+import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
+import { countPlayers, isInPlay, type Seat } from "./standings";
+import { UNIT_NOUN, whenItIs } from "./wording";
+
+/** What the top of the Board says: "am I safe" for a player, and "who is" for anyone else. */
+export interface Status {
+  mood: "waiting" | "watching" | "safe" | "walking" | "atRisk" | "out";
+  label: string;
+  /** The headline is a large figure, then its words. */
+  figure: string;
+  words: string;
+  progress: { share: number; text: string; aside: string } | null;
+  /** What happens next if nothing changes. */
+  outlook: string;
+  /** How long is left. */
+  clock: string | null;
+}
+
+/** For a league that has not finished. */
+export function statusOf(board: Board, seat: Seat | null, now: number): Status {
+  if (board.league.state === "lobby") return lobbyStatus(board);
+  if (seat?.unit.status === "out") return outStatus(board, seat);
+  const untilStart = localMidnight(board.day.date) - now;
+  const stepsSoFar = seat ? seat.unit.steps : Math.max(...board.units.map((unit) => unit.steps));
+  if (!isInPlay(board) || (untilStart > 0 && stepsSoFar === 0)) return waitingStatus(board, untilStart);
+  return { ...(seat ? playerStatus(board, seat, now) : fieldStatus(board)), clock: clockOf(board.day, now) };
+}
+
+function lobbyStatus({ league, units }: Board): Status {
+  const players = countPlayers(units);
+  return {
+    mood: "waiting",
+    label: "Not started",
+    figure: league.code,
+    words: "is the code to join",
+    progress: {
+      share: players / league.playerCap,
+      text: `${plural(players, "player")} joined`,
+      aside: `${plural(Math.max(0, league.playerCap - players), "place")} left`,
+    },
+    outlook: `Day 1 is planned for ${formatDate(league.startDate)}, once the host starts the league.`,
+    clock: null,
+  };
+}
+
+function waitingStatus({ day }: Board, untilStart: number): Status {
+  return {
+    mood: "waiting",
+    label: "Get ready",
+    figure: formatDuration(untilStart),
+    words: `until day ${day.dayIndex}`,
+    progress: null,
+    outlook: `It begins on ${formatDate(day.date)}, with a goal of ${formatNumber(day.goal)} steps.`,
+    clock: null,
+  };
+}
+
+function outStatus({ league, day, units }: Board, { unit, member }: Seat): Status {
+  const who = league.mode === "solo" ? "You" : `Your ${league.mode}`;
+  return {
+    mood: "out",
+    label: `Out on day ${unit.outOnDay}`,
+    figure: formatNumber(member.steps),
+    words: `${member.steps === 1 ? "step" : "steps"} on day ${day.dayIndex}`,
+    progress: null,
+    outlook: `${who} placed ${ordinal(unit.rank)} of ${units.length}. Keep walking: your steps still show, unranked.`,
+    clock: null,
+  };
+}
+
+function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit<Status, "clock"> {
+  const solo = league.mode === "solo";
+  const youAre = solo ? "you're" : `your ${league.mode} is`;
+  const goal = unitGoal(day.goal, unit.size);
+  const short = stepsShort(unit.steps, day.goal, unit.size);
+  const passes = unit.members.reduce((count, member) => count + member.passesLeft, 0);
+  const progress = {
+    share: unit.steps / goal,
+    text: `${formatNumber(unit.steps)} of ${formatNumber(goal)}${solo ? "" : " together"}`,
+    aside: `${plural(passes, "pass", "passes")} left`,
+  };
+
+  if (unit.section === "walking") {
+    const condition =
+      now < walkingEnds(day)
+        ? `If ${solo ? "you stop" : `your ${league.mode} stops`} now`
+        : "If no more steps arrive";
+    const covered = unit.outlook === "pass";
+    return {
+      mood: covered ? "walking" : "atRisk",
+      label: "Still to walk",
+      figure: formatNumber(short),
+      words: `${short === 1 ? "step" : "steps"} to go`,
+      progress,
+      outlook: `${condition}, ${covered ? "a pass will be used" : `${youAre} out`}.`,
+    };
+  }
+  if (unit.outlook === "missed") {
+    return {
+      mood: "atRisk",
+      label: "At risk",
+      figure: "Not safe yet",
+      words: "",
+      progress,
+      outlook: `This day's goal is met, but an earlier day is short. Unless its steps arrive, ${youAre} out.`,
+    };
+  }
+  return {
+    mood: "safe",
+    label: "Safe",
+    figure: solo ? "You're safe" : "You're all safe",
+    words: "",
+    progress,
+    outlook:
+      day.dayIndex === league.durationDays
+        ? "Final day: total steps decide among those still in, so every step counts."
+        : `Day ${day.dayIndex + 1}'s goal is ${formatNumber(goalOn(league, day.dayIndex + 1))}${solo ? "" : " each"}.`,
+  };
+}
+
+function fieldStatus({ league, units }: Board): Omit<Status, "clock"> {
+  const noun = UNIT_NOUN[league.mode];
+  const stillIn = units.filter((unit) => unit.status === "in");
+  const safe = stillIn.filter((unit) => unit.section === "safe").length;
+  const atRisk = stillIn.filter((unit) => unit.outlook === "missed").length;
+  return {
+    mood: "watching",
+    label: "In play",
+    figure: `${safe} of ${stillIn.length}`,
+    words: `${noun}s safe`,
+    progress: { share: safe / stillIn.length, text: `${stillIn.length - safe} still to walk`, aside: "" },
+    outlook: `If no more steps arrive, ${atRisk === 0 ? "nobody goes" : plural(atRisk, `${noun} goes`, `${noun}s go`)} out.`,
+  };
+}
+
+/** Steps belong to their date, so walking ends at midnight; the morning after is only for syncing. */
+function walkingEnds(day: Day): number {
+  return Math.min(localMidnight(addDays(day.date, 1)), Date.parse(day.closesAt));
+}
+
+function clockOf(day: Day, now: number): string {
+  const toWalk = walkingEnds(day) - now;
+  const closes = `Closes ${whenItIs(day.closesAt, now)}.`;
+  return toWalk > 0
+    ? `${formatDuration(toWalk)} left to walk. ${closes}`
+    : `${formatDuration(Date.parse(day.closesAt) - now)} left to sync. ${closes}`;
+}

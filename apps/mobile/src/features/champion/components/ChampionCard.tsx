@@ -1,0 +1,47 @@
+import type { Board } from "@step-league/core";
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
+import { Button } from "@/shared/components/ui/Button";
+import { Card } from "@/shared/components/ui/Card";
+import { Text } from "@/shared/components/ui/Text";
+import { tint } from "@/shared/theme/tokens";
+import { decidingRule } from "../services/decidingRule";
+import { UnitFaces } from "./UnitFaces";
+
+/** Stands at the top of a finished league's Board. */
+export function ChampionCard({ board }: { board: Board }): ReactNode {
+  const { pages } = useLeagueSource();
+  const [winner] = board.units;
+  if (!winner) return null;
+  return (
+    <Card flush>
+      <LinearGradient colors={[tint("gold"), tint("gold", 0)]} style={StyleSheet.absoluteFill} />
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-2">
+          <UnitFaces unit={winner} size={52} ring="gold" />
+          <View className="flex-1">
+            <Text variant="label" color="gold">
+              Champion
+            </Text>
+            <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
+              {winner.name}
+            </Text>
+          </View>
+        </View>
+        <Text variant="small" color="muted">
+          {decidingRule(board)}
+        </Text>
+        <Button
+          label="See the podium"
+          icon="trophy"
+          pill
+          className="sm:self-start"
+          onPress={() => router.navigate(pages.champion)}
+        />
+      </View>
+    </Card>
+  );
+}

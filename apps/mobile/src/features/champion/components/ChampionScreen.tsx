@@ -1,0 +1,114 @@
+import type { Board } from "@step-league/core";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { RowList } from "@/features/board/components/RowList";
+import { ListHeading } from "@/features/board/components/ListHeading";
+import { ListSkeleton } from "@/features/board/components/ListSkeleton";
+import { edgesAt } from "@/features/board/components/RowFrame";
+import { UnitRow } from "@/features/board/components/UnitRow";
+import { useBoard } from "@/features/board/hooks/useBoard";
+import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
+import { useSeat } from "@/features/board/hooks/useSeat";
+import { EmptyState } from "@/shared/components/feedback/EmptyState";
+import { QueryView } from "@/shared/components/feedback/QueryView";
+import { Screen } from "@/shared/components/layout/Screen";
+import { Button } from "@/shared/components/ui/Button";
+import { ListRow } from "@/shared/components/ui/ListRow";
+import { RowGroup } from "@/shared/components/ui/RowGroup";
+import { Text } from "@/shared/components/ui/Text";
+import { ordinal } from "@/shared/format/numbers";
+import { decidingRule } from "../services/decidingRule";
+import { Celebration } from "./Celebration";
+import { Podium } from "./Podium";
+
+// What only a member has comes in from outside, so that the live page loads none of it.
+interface ChampionScreenProps {
+  /** Stands in for the recap's row in a free league. */
+  recapOffer?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function ChampionScreen({ recapOffer, footer }: ChampionScreenProps): ReactElement {
+  const { pages } = useLeagueSource();
+  const query = useBoard();
+  const seat = useSeat(query.data);
+  const openBoard = (): void => router.dismissTo(pages.board);
+
+  const results = (board: Board): ReactElement => (
+    <RowList
+      data={board.units}
+      onRefresh={query.refetch}
+      ListHeaderComponent={
+        <View className="gap-4">
+          <Podium units={board.units} />
+          <View className="gap-1">
+            <Text role="heading" aria-level={2} variant="title" className="text-center">
+              {seat?.unit.rank === 1 ? "You won!" : `${board.units[0]?.name} wins`}
+            </Text>
+            <Text color="muted" className="text-center">
+              {decidingRule(board)}
+            </Text>
+          </View>
+          <RowGroup>
+            {board.league.isPro ? (
+              <ListRow
+                icon="stats-chart"
+                title="Season recap"
+                subtitle="Total steps, streaks and eliminations"
+                onPress={() => router.push(pages.recap)}
+              />
+            ) : (
+              recapOffer
+            )}
+            <ListRow icon="podium" color="accent" title="Board and Days" onPress={openBoard} />
+          </RowGroup>
+          <ListHeading
+            label="Final standings"
+            aside={seat ? `You placed ${ordinal(seat.unit.rank)}` : "Total steps"}
+          />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <UnitRow
+          board={board}
+          unit={item}
+          position={item.rank}
+          viewerMembershipId={seat?.member.id}
+          {...edgesAt(index, board.units.length)}
+        />
+      )}
+    />
+  );
+
+  const finished = query.data?.league.state === "finished";
+  return (
+    <View className="flex-1">
+      <Screen
+        title="Champion"
+        subtitle={query.data?.league.name}
+        back={pages.board}
+        scroll={false}
+        footer={finished && footer}
+      >
+        <QueryView
+          query={query}
+          skeleton={<ListSkeleton blocks={["h-64", "h-20"]} />}
+          isEmpty={() => !finished}
+          empty={
+            <EmptyState
+              icon="trophy-outline"
+              title="No champion yet"
+              message="The podium appears when the league finishes."
+            >
+              <Button label="Open the Board" onPress={openBoard} />
+            </EmptyState>
+          }
+        >
+          {results}
+        </QueryView>
+      </Screen>
+      {finished && <Celebration />}
+    </View>
+  );
+}

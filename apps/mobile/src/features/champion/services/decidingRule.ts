@@ -1,0 +1,31 @@
+import type { Board } from "@step-league/core";
+import { formatNumber, plural } from "@/shared/format/numbers";
+import { UNIT_NOUN } from "@/features/board/services/wording";
+
+/** Puts into words the reason that the ranking gives for first place. */
+export function decidingRule({ league, day, units }: Board): string {
+  const [winner, second] = units;
+  if (!winner?.aheadBy || !second) return "";
+
+  const level = units.filter((unit) => unit.outOnDay === winner.outOnDay).length;
+  const who = level === 2 ? "Both" : plural(level, UNIT_NOUN[league.mode]);
+  const together = `The last ${plural(level, UNIT_NOUN[league.mode])} went out together on day ${day.dayIndex}`;
+  const tie =
+    winner.status === "in" ? `${who} reached day ${day.dayIndex}` : `${together}, level on that day's steps`;
+
+  switch (winner.aheadBy) {
+    case "stillIn":
+    case "laterDayOut":
+      return `${winner.name} was the last one walking. ${second.name} went out on day ${second.outOnDay}.`;
+    case "lastDaySteps":
+      return `${together}. ${winner.name} won on that day's steps, ${score(winner.lastDaySteps, second.lastDaySteps)}.`;
+    case "totalSteps":
+      return `${tie}. ${winner.name} won on total steps, ${score(winner.totalSteps, second.totalSteps)}.`;
+    case "earlierJoin":
+      return `${tie}. ${winner.name} and ${second.name} each walked ${plural(winner.totalSteps, "step")}, so ${winner.name} won by joining first.`;
+  }
+}
+
+function score(won: number, lost: number): string {
+  return `${formatNumber(won)} to ${formatNumber(lost)}`;
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "@/shared/components/ui/Text";
+
+export function DayTile({ dayIndex, lit = false }: { dayIndex: number; lit?: boolean }): ReactElement {
+  return (
+    <View
+      className={`min-h-11 min-w-11 items-center justify-center rounded-lg py-1 ${lit ? "bg-brand" : "bg-raised"}`}
+    >
+      <Text variant="caption" color={lit ? "black" : "muted"} className="text-center">
+        Day{"\n"}
+        <Text weight="bold" color={lit ? "black" : "ink"} tabular style={{ lineHeight: undefined }}>
+          {dayIndex}
+        </Text>
+      </Text>
+    </View>
+  );
+}

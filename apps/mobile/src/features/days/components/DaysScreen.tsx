@@ -1,0 +1,81 @@
+import type { Board, Day } from "@step-league/core";
+import { router } from "expo-router";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { RowList } from "@/features/board/components/RowList";
+import { ListHeading } from "@/features/board/components/ListHeading";
+import { ListSkeleton } from "@/features/board/components/ListSkeleton";
+import { edgesAt, RowFrame } from "@/features/board/components/RowFrame";
+import { WithBoard } from "@/features/board/components/WithBoard";
+import { useIsWide } from "@/features/board/hooks/useIsWide";
+import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
+import { Screen } from "@/shared/components/layout/Screen";
+import { plural } from "@/shared/format/numbers";
+import { useNow } from "@/shared/hooks/useNow";
+import { useDays } from "../hooks/useDays";
+import { groupDays } from "../services/dayGroups";
+import { DayResults } from "./DayResults";
+import { DayRow } from "./DayRow";
+
+export function DaysScreen({ header }: { header: ReactNode }): ReactElement {
+  const query = useDays();
+  const wide = useIsWide();
+  return (
+    <Screen title="Days" header={header} scroll={false} width={wide ? "full" : "regular"} inTabs>
+      <WithBoard query={query} skeleton={<ListSkeleton blocks={["h-20", "h-20"]} />}>
+        {(days, board) => <Days {...{ days, board, wide }} onRefresh={query.refetch} />}
+      </WithBoard>
+    </Screen>
+  );
+}
+
+interface DaysProps {
+  days: Day[];
+  board: Board;
+  wide: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A phone opens a day on a page of its own; a wide screen shows it beside the list. */
+function Days({ days, board, wide, onRefresh }: DaysProps): ReactElement {
+  const { pages } = useLeagueSource();
+  const now = useNow();
+  const [picked, setPicked] = useState<number>();
+  const beside =
+    days.find((day) => day.dayIndex === picked) ?? days.filter((day) => day.closed).pop() ?? board.day;
+
+  const list = (
+    <RowList
+      data={groupDays(days, board.openDays)}
+      keyExtractor={(group) => group.title}
+      onRefresh={onRefresh}
+      renderItem={({ item: group }) => (
+        <>
+          <ListHeading label={group.title} aside={plural(group.days.length, "day")} />
+          {group.days.map((day, index) => (
+            <RowFrame
+              key={day.dayIndex}
+              testID={`day-${day.dayIndex}`}
+              own={wide && day.dayIndex === beside.dayIndex}
+              {...edgesAt(index, group.days.length)}
+            >
+              <DayRow
+                {...{ day, board, now }}
+                onPress={() => (wide ? setPicked(day.dayIndex) : router.push(pages.day(day.dayIndex)))}
+              />
+            </RowFrame>
+          ))}
+        </>
+      )}
+    />
+  );
+  if (!wide) return list;
+  return (
+    <View className="w-full max-w-[1280px] flex-1 flex-row self-center">
+      <View className="flex-1">{list}</View>
+      <View className="flex-1 pt-2">
+        <DayResults day={beside} dayCount={days.length} board={board} onTurn={setPicked} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { UnitResult } from "@step-league/core";
+import type { ReactElement } from "react";
+import { Figure } from "@/features/board/components/Figure";
+import { GroupHeading } from "@/features/board/components/GroupHeading";
+import { PlayerRow } from "@/features/board/components/PlayerRow";
+import { ALONE, RowFrame, type RowEdges } from "@/features/board/components/RowFrame";
+import type { Seat } from "@/features/board/services/standings";
+import { formatNumber } from "@/shared/format/numbers";
+import { ContributionTags } from "./ContributionTags";
+import { RESULTS } from "./resultLooks";
+
+interface ResultRowProps extends RowEdges {
+  result: UnitResult;
+  /** One player's goal that day. */
+  goal: number;
+  seat: Seat | null;
+}
+
+export function ResultRow({ result, goal, seat, ...edges }: ResultRowProps): ReactElement {
+  const { label, color } = RESULTS[result.result];
+  const verdict = <Figure steps={result.steps} note={label} noteColor={color} />;
+  const solo = result.members.length === 1;
+  return (
+    <RowFrame
+      testID={`result-${result.result}`}
+      own={result.unitId === seat?.unit.id}
+      {...(solo ? edges : ALONE)}
+    >
+      {!solo && (
+        <GroupHeading name={result.name} detail={`Goal ${formatNumber(result.goal)}`} trailing={verdict} />
+      )}
+      {result.members.map((member) => (
+        <PlayerRow
+          key={member.id}
+          player={member}
+          isViewer={member.id === seat?.member.id}
+          trailing={solo ? verdict : <Figure steps={member.steps} />}
+        >
+          <ContributionTags
+            contribution={member}
+            goal={goal}
+            passNote={!solo && member.paidPass ? "Paid the pass" : null}
+          />
+        </PlayerRow>
+      ))}
+    </RowFrame>
+  );
+}

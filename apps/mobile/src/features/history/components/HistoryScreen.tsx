@@ -1,0 +1,55 @@
+import { playerHistorySchema } from "@step-league/core";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { RowList } from "@/features/board/components/RowList";
+import { ListSkeleton } from "@/features/board/components/ListSkeleton";
+import { edgesAt, RowFrame } from "@/features/board/components/RowFrame";
+import { WithBoard } from "@/features/board/components/WithBoard";
+import { useBoard } from "@/features/board/hooks/useBoard";
+import { useLeagueQuery } from "@/features/board/hooks/useLeagueQuery";
+import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
+import { EmptyState } from "@/shared/components/feedback/EmptyState";
+import { Screen } from "@/shared/components/layout/Screen";
+import { HistoryRow } from "./HistoryRow";
+import { HistorySummary } from "./HistorySummary";
+
+export function HistoryScreen(): ReactElement {
+  const { memberId } = useLocalSearchParams<{ memberId: string }>();
+  const { pages } = useLeagueSource();
+  const league = useBoard().data?.league;
+  const query = useLeagueQuery(["player", memberId], (source) =>
+    source.get(`/players/${encodeURIComponent(memberId)}`, playerHistorySchema),
+  );
+
+  return (
+    <Screen title="History" subtitle={league?.name} back={pages.board} scroll={false}>
+      <WithBoard query={query} skeleton={<ListSkeleton blocks={["h-20", "h-28", "h-52"]} />}>
+        {(history, board) => {
+          // Tomorrow opens half a day early, for the far east, and says nothing until it has steps.
+          const days = history.days.filter((day) => day.dayIndex <= board.day.dayIndex || day.unitSteps > 0);
+          const size = board.units.find((unit) => unit.id === history.unitId)?.size ?? 1;
+          return (
+            <RowList
+              data={[...days].reverse()}
+              keyExtractor={(day) => day.date}
+              onRefresh={query.refetch}
+              ListHeaderComponent={<HistorySummary history={{ ...history, days }} board={board} />}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="footsteps-outline"
+                  title="No days yet"
+                  message="Steps show here from day 1."
+                />
+              }
+              renderItem={({ item, index }) => (
+                <RowFrame testID={`history-${item.dayIndex}`} {...edgesAt(index, days.length)}>
+                  <HistoryRow day={item} mode={board.league.mode} size={size} />
+                </RowFrame>
+              )}
+            />
+          );
+        }}
+      </WithBoard>
+    </Screen>
+  );
+}

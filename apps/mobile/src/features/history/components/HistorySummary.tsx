@@ -1,0 +1,79 @@
+import type { Board, BoardUnit, PlayerHistory } from "@step-league/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ListHeading } from "@/features/board/components/ListHeading";
+import { SECTIONS, type Look } from "@/features/board/components/looks";
+import { findSeat } from "@/features/board/services/standings";
+import { UNIT_NOUN } from "@/features/board/services/wording";
+import { Avatar } from "@/shared/components/ui/Avatar";
+import { Badge } from "@/shared/components/ui/Badge";
+import { MetricTile } from "@/shared/components/ui/MetricTile";
+import { Text } from "@/shared/components/ui/Text";
+import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
+import { HistoryChart } from "./HistoryChart";
+
+export function HistorySummary({ history, board }: { history: PlayerHistory; board: Board }): ReactElement {
+  const { league } = board;
+  const seat = findSeat(board, (member) => member.id === history.id);
+  const counted = history.days.filter((day) => day.result !== null && day.result !== "pending");
+  const holdsPasses = league.state === "active" && seat?.unit.status === "in" && !seat.member.left;
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-4 py-1">
+        <Avatar name={history.displayName} photoUrl={history.photoUrl} size={64} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" aria-level={2} variant="title">
+            {history.displayName}
+          </Text>
+          {seat && league.mode !== "solo" && (
+            <Text variant="small" color="muted">
+              {seat.unit.name}
+            </Text>
+          )}
+          <View className="flex-row flex-wrap gap-2">
+            {seat && league.state !== "lobby" && <Badge {...standingOf(board, seat.unit)} />}
+            {seat?.member.left && <Badge label="Left the league" />}
+            {holdsPasses && (
+              <Badge
+                icon="ticket-outline"
+                label={`${plural(seat.member.passesLeft, "pass", "passes")} left`}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      {seat && counted.length > 0 && (
+        <View className="flex-row gap-3">
+          <MetricTile
+            icon="footsteps"
+            label="Steps"
+            value={formatNumber(counted.reduce((total, day) => total + day.steps, 0))}
+            caption={`over ${plural(counted.length, "closed day")}`}
+          />
+          <MetricTile
+            icon="podium"
+            label="Overall"
+            value={ordinal(seat.unit.rank)}
+            caption={`of ${plural(board.units.length, UNIT_NOUN[league.mode])}`}
+          />
+        </View>
+      )}
+      {history.days.length > 0 && (
+        <View className="gap-1">
+          <HistoryChart days={history.days} league={league} />
+          <ListHeading label="Day by day" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function standingOf({ league }: Board, unit: BoardUnit): Look {
+  if (unit.id === league.winnerUnitId) return { label: "Champion", icon: "trophy", color: "gold" };
+  if (unit.status === "out") return { ...SECTIONS.out, label: `Out on day ${unit.outOnDay}` };
+  return {
+    ...SECTIONS.safe,
+    icon: "checkmark-circle",
+    label: league.state === "finished" ? "Finished" : "Still in",
+  };
+}

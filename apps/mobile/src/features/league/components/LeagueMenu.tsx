@@ -1,0 +1,62 @@
+import type { Board } from "@step-league/core";
+import { useState, type ReactElement } from "react";
+import { RulesSheet } from "@/features/board/components/RulesSheet";
+import { useIsHost, useSeat } from "@/features/board/hooks/useSeat";
+import { LeaveSheet } from "@/features/lobby/components/LeaveSheet";
+import { useExport } from "@/features/lobby/hooks/useExport";
+import { Sheet } from "@/shared/components/layout/Sheet";
+import { ListRow } from "@/shared/components/ui/ListRow";
+import { RowGroup } from "@/shared/components/ui/RowGroup";
+import { routes } from "@/shared/config/routes";
+import { serverUrl } from "@/shared/config/server";
+import { shareText } from "@/shared/platform/share";
+
+export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => void }): ReactElement {
+  const { league } = board;
+  const seat = useSeat(board);
+  const isHost = useIsHost(board);
+  const spreadsheet = useExport(league);
+  const [inner, setInner] = useState<"rules" | "leave">();
+  const closeInner = (): void => setInner(undefined);
+  const shareLiveLink = (): void =>
+    void shareText(`Follow ${league.name} live: ${serverUrl(`${routes.watch(league.code)}`)}`);
+
+  return (
+    <Sheet visible title={league.name} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          icon="help-circle-outline"
+          title="How it works"
+          subtitle="This league's rules"
+          onPress={() => setInner("rules")}
+        />
+        <ListRow
+          icon="share-outline"
+          title="Share the live page"
+          subtitle={`Anyone with the link or the code ${league.code} can watch`}
+          onPress={shareLiveLink}
+        />
+        {isHost && (
+          <ListRow
+            icon="download-outline"
+            title="Export results"
+            subtitle="A spreadsheet of every player and day"
+            disabled={spreadsheet.busy}
+            onPress={spreadsheet.run}
+          />
+        )}
+        {seat && league.state === "active" && (
+          <ListRow
+            icon="exit-outline"
+            color="danger"
+            title={isHost ? "Stop playing" : "Leave league"}
+            onPress={() => setInner("leave")}
+          />
+        )}
+      </RowGroup>
+      {/* Inside this sheet, because an iPhone shows a second modal only from within the first. */}
+      <RulesSheet board={board} visible={inner === "rules"} onClose={closeInner} />
+      <LeaveSheet league={league} visible={inner === "leave"} onClose={closeInner} />
+    </Sheet>
+  );
+}

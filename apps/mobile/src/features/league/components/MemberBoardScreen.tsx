@@ -1,0 +1,19 @@
+import { Redirect } from "expo-router";
+import type { ReactElement } from "react";
+import { BoardScreen } from "@/features/board/components/BoardScreen";
+import { useBoard } from "@/features/board/hooks/useBoard";
+import { SyncStatus } from "@/features/steps/components/SyncStatus";
+import { useSyncWhileOpen } from "@/features/steps/hooks/useSyncWhileOpen";
+import { syncSteps } from "@/features/steps/services/syncSteps";
+import { routes } from "@/shared/config/routes";
+import { LeagueHeader } from "./LeagueHeader";
+
+export function MemberBoardScreen(): ReactElement {
+  const { data, isFetchedAfterMount, isSuccess } = useBoard();
+  useSyncWhileOpen();
+  // A kept Board may be from before the start, and the Lobby would send the viewer straight back.
+  if (isFetchedAfterMount && isSuccess && data.league.state === "lobby") {
+    return <Redirect href={routes.lobby(data.league.id)} />;
+  }
+  return <BoardScreen header={<LeagueHeader />} syncStatus={<SyncStatus />} beforeRefresh={syncSteps} />;
+}

@@ -1,0 +1,26 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useBoard } from "@/features/board/hooks/useBoard";
+import { useIsHost } from "@/features/board/hooks/useSeat";
+import { ChampionScreen } from "@/features/champion/components/ChampionScreen";
+import { homeQuery } from "@/features/home/api/home.api";
+import { Button } from "@/shared/components/ui/Button";
+import { routes } from "@/shared/config/routes";
+import { RecapOffer } from "./RecapOffer";
+import { RematchButton } from "./RematchButton";
+
+export function MemberChampionScreen(): ReactElement {
+  const { data: board } = useBoard();
+  const isHost = useIsHost(board);
+  const offer = useQuery(homeQuery).data?.rematches.find(
+    ({ formerLeagueId }) => formerLeagueId === board?.league.id,
+  );
+  const hostedId = isHost ? board?.league.id : undefined;
+  const rematch = offer ? (
+    <Button label="Join the rematch" icon="repeat" onPress={() => router.push(routes.join(offer.code))} />
+  ) : (
+    hostedId && <RematchButton leagueId={hostedId} />
+  );
+  return <ChampionScreen recapOffer={hostedId && <RecapOffer leagueId={hostedId} />} footer={rematch} />;
+}

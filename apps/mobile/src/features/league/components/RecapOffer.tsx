@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
+import { ProOfferSheet } from "@/features/store/components/ProOfferSheet";
+import { Badge } from "@/shared/components/ui/Badge";
+import { ListRow } from "@/shared/components/ui/ListRow";
+
+/** For the host of a free league: Pro adds the recap even after the finish. */
+export function RecapOffer({ leagueId }: { leagueId: string }): ReactElement {
+  const { pages } = useLeagueSource();
+  const [offering, setOffering] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="stats-chart"
+        title="Season recap"
+        subtitle="Unlock it for everyone"
+        trailing={<Badge label="Pro" icon="lock-closed" color="brand" />}
+        onPress={() => setOffering(true)}
+      />
+      <ProOfferSheet
+        visible={offering}
+        leagueId={leagueId}
+        onClose={() => setOffering(false)}
+        onBought={() => {
+          setOffering(false);
+          router.push(pages.recap);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Recap } from "@step-league/core";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ListHeading } from "@/features/board/components/ListHeading";
+import { listNames } from "@/features/board/services/wording";
+import { BarChart } from "@/shared/components/ui/BarChart";
+import { Card } from "@/shared/components/ui/Card";
+import { MetricTile } from "@/shared/components/ui/MetricTile";
+import { Text } from "@/shared/components/ui/Text";
+import { formatNumber, plural } from "@/shared/format/numbers";
+
+const MOST_NAMES = 3;
+
+export function RecapSummary({
+  recap: { totalSteps, units, eliminationsByDay },
+}: {
+  recap: Recap;
+}): ReactElement {
+  const streak = Math.max(...units.map((unit) => unit.longestStreak));
+  const streakHolders = units.filter((unit) => unit.longestStreak === streak).map((unit) => unit.name);
+  const costly = eliminationsByDay.filter((day) => day.players > 0);
+  const [hardest] = [...costly].sort((a, b) => b.players - a.players);
+
+  return (
+    <View className="gap-3">
+      <Card hero className="items-center gap-1 py-6">
+        <Text variant="label">Total steps</Text>
+        <Text variant="display" color="brand" tabular>
+          {formatNumber(totalSteps)}
+        </Text>
+        <Text variant="small" color="muted">
+          walked together in {plural(eliminationsByDay.length, "day")}
+        </Text>
+      </Card>
+      <View className="flex-row gap-3">
+        <MetricTile
+          icon="flame"
+          color="warning"
+          label="Longest streak"
+          value={plural(streak, "day")}
+          caption={streak > 0 ? listNames(streakHolders, MOST_NAMES) : "Nobody met a goal"}
+        />
+        <MetricTile
+          icon="cut"
+          color="danger"
+          label="Hardest day"
+          value={hardest ? `Day ${hardest.dayIndex}` : "None"}
+          caption={hardest ? `${plural(hardest.players, "player")} went out` : "Everybody finished"}
+        />
+      </View>
+      <Card className="gap-3">
+        <Text variant="label">Eliminations by day</Text>
+        {hardest ? (
+          <BarChart
+            label={`Players eliminated: ${costly.map((day) => `${day.players} on day ${day.dayIndex}`).join(", ")}.`}
+            bars={eliminationsByDay.map((day) => ({
+              label: `${day.dayIndex}`,
+              value: day.players,
+              color: "danger",
+            }))}
+          />
+        ) : (
+          <Text color="muted">Nobody went out.</Text>
+        )}
+      </Card>
+      <ListHeading label="Everyone's season" />
+    </View>
+  );
+}
