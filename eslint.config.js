@@ -9,7 +9,7 @@ function forbidImports(...patterns) {
 }
 
 export default defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "**/expo-env.d.ts", "apps/mobile/{ios,android}", "data"]),
+  globalIgnores(["**/dist", "**/.bench", "**/.expo", "**/expo-env.d.ts", "apps/mobile/{ios,android}", "data"]),
   {
     files: ["apps/mobile/**"],
     extends: [expo],
