@@ -1,3 +1,4 @@
+import { useWalkReminders } from "@/features/plan/hooks/useWalkReminders";
 import { useProfileRefresh } from "@/features/profile/hooks/useProfileRefresh";
 import { useReceiptDelivery } from "@/features/store/hooks/useReceiptDelivery";
 import { useStepSync } from "@/features/steps/hooks/useStepSync";
@@ -9,5 +10,6 @@ export function SignedInServices(): null {
   useProfileRefresh();
   useReceiptDelivery();
   useStepSync();
+  useWalkReminders();
   return null;
 }

@@ -127,4 +127,6 @@ export interface Tables {
   /** Outlives the account, so that a transaction grants once, ever. */
   purchases: { transactionId: string; userId: string | null; sku: Sku; purchasedAt: number };
   wallets: WalletRow;
+  /** `walks` is JSON: a plan is only ever read and written whole. */
+  walkPlans: { id: string; userId: string; date: string; walks: string };
 }

@@ -5,6 +5,7 @@ import { healthRoutes } from "./health/health.routes";
 import { homeRoutes } from "./home/home.routes";
 import { leagueRoutes } from "./leagues/leagues.routes";
 import { lobbyRoutes } from "./lobby/lobby.routes";
+import { planRoutes } from "./plans/plans.routes";
 import { profileRoutes } from "./profile/profile.routes";
 import { resultRoutes } from "./results/results.routes";
 import { stepRoutes } from "./steps/steps.routes";
@@ -23,4 +24,5 @@ export const FEATURES: Feature[] = [
   resultRoutes,
   storeRoutes,
   storesRoutes,
+  planRoutes,
 ];

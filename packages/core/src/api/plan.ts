@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { WALK_RULES } from "../plan/slots";
-import { idField, textField, wholeNumber } from "./fields";
+import { textField, wholeNumber } from "./fields";
 
 /** Walks already taken stay when the day is planned again, and this many of the shortest fill a day. */
 const MAX_WALKS_IN_A_DAY = 22;
 
 export const walkSlotSchema = z.object({
-  id: idField("Walk"),
+  id: textField("Walk id", 1, 64),
   start: z.iso.datetime({ error: "Start must be an instant such as 2027-03-14T09:05:00Z." }),
   minutes: wholeNumber("Minutes", WALK_RULES.minutes.min, WALK_RULES.minutes.max),
   calendarEventId: textField("Calendar event id", 1, 500).nullable().default(null),

@@ -1,4 +1,4 @@
-import { wallClock } from "../league/zone";
+import { phoneHour } from "../steps/phoneClock";
 
 export interface Span {
   start: number;
@@ -57,8 +57,8 @@ export function snapToGrid(instant: number): number {
 
 export function walkingHours(day: Pick<WalkingDay, "date" | "timezone">): Span {
   return {
-    start: wallClock(day.timezone, day.date, WALK_RULES.firstHour),
-    end: wallClock(day.timezone, day.date, WALK_RULES.lastHour),
+    start: phoneHour(day.timezone, day.date, WALK_RULES.firstHour),
+    end: phoneHour(day.timezone, day.date, WALK_RULES.lastHour),
   };
 }
 

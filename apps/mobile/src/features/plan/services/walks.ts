@@ -1,0 +1,39 @@
+import {
+  hasBegun,
+  planWalks,
+  withRest,
+  type WalkingDay,
+  type WalkPlan,
+  type WalkSlot,
+} from "@step-league/core";
+import { randomId } from "@/shared/platform/randomId";
+
+/** A stored walk, with its start in epoch milliseconds as core's rules take it. */
+export type PlannedWalk = Omit<WalkSlot, "start"> & { start: number };
+
+export interface WalkWish {
+  count: number;
+  minutes: number;
+}
+
+export function walksOf(plan: WalkPlan | null): PlannedWalk[] {
+  return (plan?.walks ?? []).map((slot) => ({ ...slot, start: Date.parse(slot.start) }));
+}
+
+export function toSlot(walk: PlannedWalk): WalkSlot {
+  return { ...walk, start: new Date(walk.start).toISOString() };
+}
+
+/** Walks that have begun stay; the rest give way to new ones. */
+export function replan(
+  day: WalkingDay,
+  walks: PlannedWalk[],
+  wish: WalkWish,
+): { kept: PlannedWalk[]; placed: PlannedWalk[] } {
+  const kept = walks.filter((walk) => hasBegun(walk, day.now));
+  const placed = planWalks({ ...day, ...wish, busy: [...day.busy, ...kept.map(withRest)] });
+  return {
+    kept,
+    placed: placed.map((walk) => ({ ...walk, id: randomId(), calendarEventId: null, notificationId: null })),
+  };
+}

@@ -1,0 +1,71 @@
+import { Platform } from "react-native";
+
+/** Stands in for expo-calendar, with the habits of each platform's native code. */
+export const phoneCalendar = {
+  permission: "granted",
+  events: [],
+  /** How many more writes succeed. */
+  writesLeft: Infinity,
+};
+
+let nextId = 100;
+const permission = () => ({
+  granted: phoneCalendar.permission === "granted",
+  canAskAgain: phoneCalendar.permission === "undetermined",
+});
+
+function reading(answer) {
+  return async (...args) => {
+    if (!permission().granted) throw new Error("Calendar permission is missing");
+    return answer(...args);
+  };
+}
+
+function writing(change) {
+  return reading((...args) => {
+    if (phoneCalendar.writesLeft-- <= 0) throw new Error("Event could not be saved");
+    return change(...args);
+  });
+}
+
+const asStored = (details) => JSON.parse(JSON.stringify(details));
+const find = (id) => phoneCalendar.events.find((event) => event.id === id);
+
+export const expoCalendar = {
+  EntityTypes: { EVENT: "event" },
+  Availability: { BUSY: "busy", FREE: "free" },
+  AttendeeStatus: { DECLINED: "declined" },
+  getCalendarPermissionsAsync: async () => permission(),
+  requestCalendarPermissionsAsync: async () => {
+    phoneCalendar.permission = "granted";
+    return permission();
+  },
+  getCalendarsAsync: reading(() => [
+    { id: "holidays", allowsModifications: false, isVisible: true },
+    { id: "mine", allowsModifications: true, isVisible: true },
+  ]),
+  getDefaultCalendarAsync: reading(() => {
+    if (Platform.OS === "android") throw new Error("Not available on Android");
+    return { id: "mine" };
+  }),
+  getEventsAsync: reading((_, from, to) =>
+    phoneCalendar.events.filter(({ startDate, endDate }) =>
+      Platform.OS === "android"
+        ? new Date(startDate) >= from && new Date(endDate) <= to
+        : new Date(endDate) > from && new Date(startDate) < to,
+    ),
+  ),
+  getAttendeesForEventAsync: reading((id) => find(id)?.attendees ?? []),
+  createEventAsync: writing((calendarId, details) => {
+    if (calendarId !== "mine") throw new Error("That calendar is read-only");
+    phoneCalendar.events.push({ ...asStored(details), id: String(++nextId) });
+    return String(nextId);
+  }),
+  updateEventAsync: writing((id, details) => {
+    const blanked = Platform.OS === "ios" ? { title: "", notes: "" } : {};
+    Object.assign(find(id), blanked, asStored(details));
+  }),
+  deleteEventAsync: writing((id) => {
+    phoneCalendar.events = phoneCalendar.events.filter((event) => event.id !== id);
+  }),
+};
