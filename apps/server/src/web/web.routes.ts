@@ -3,10 +3,13 @@ import { join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { App, Context } from "../context";
+import type { LeagueRow } from "../db/tables";
+import { readByCode } from "../features/leagues/reading";
 import { PAGE_HEADERS } from "../http/headers";
 import { notFound, Refusal } from "../http/refusal";
 import { HIDDEN } from "../http/schemas";
 import { appLinkRoutes } from "./appLinks.routes";
+import { withPreview } from "./preview";
 
 /** Expo puts a digest of a file's content in its name. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
@@ -20,42 +23,73 @@ export function readPage(webDir: string): string | null {
 /** Serves the web app around the API. Call it before the API's routes are added, so that it sees them. */
 export async function serveWebApp(app: App, context: Context, webDir: string): Promise<void> {
   const page = readPage(webDir);
-  if (page) {
-    await app.register(fastifyStatic, {
-      root: webDir,
-      wildcard: false,
-      globIgnore: ["index.html", "metadata.json", "**/*.{br,gz}"],
-      preCompressed: true,
-      cacheControl: false,
-      setHeaders: (reply, file) =>
-        reply.header(
-          "cache-control",
-          HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "public, max-age=3600",
-        ),
+  if (page) await serveFiles(app, webDir);
+  appLinkRoutes(app, context);
+
+  function builtPage(): string {
+    if (page) return page;
+    throw new Refusal("NOT_FOUND", "The web app is not built. Run npm run build, then start again.");
+  }
+
+  // Link previewers do not all ask for HTML, so these are pages for anyone.
+  app.get("/", HIDDEN, (_request, reply) => sendPage(reply, builtPage()));
+  for (const kind of ["watch", "join"] as const) {
+    app.get<{ Params: { "*": string } }>(`/${kind}/*`, HIDDEN, async (request, reply) => {
+      const [code = ""] = request.params["*"].split("/");
+      const origin = context.config.publicUrl ?? `${request.protocol}://${request.host}`;
+      const html = withPreview(builtPage(), kind, await previewedLeague(request, code), origin);
+      return sendPage(reply.header("x-robots-tag", "noindex"), html);
     });
   }
-
-  function sendPage(reply: FastifyReply): FastifyReply {
-    if (!page)
-      throw new Refusal("NOT_FOUND", "The web app is not built. Run npm run build, then start again.");
-    return reply
-      .headers(PAGE_HEADERS)
-      .header("cache-control", "no-cache")
-      .type("text/html; charset=utf-8")
-      .send(page);
-  }
-
-  app.get("/", HIDDEN, (_request, reply) => sendPage(reply));
-  appLinkRoutes(app, context);
 
   const apiFolders = new Set<string>();
   app.addHook("onRoute", (route) => {
     apiFolders.add(folderOf(route.url));
+    if (route.url === "/live/:code") route.onRequest = [route.onRequest ?? [], sendBrowsersToWatch].flat();
   });
   app.setNotFoundHandler(async (request, reply) => {
     if (!asksForPage(request) || apiFolders.has(folderOf(request.url))) throw notFound("Page");
-    return sendPage(reply);
+    return sendPage(reply, builtPage());
   });
+}
+
+async function serveFiles(app: App, webDir: string): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: webDir,
+    wildcard: false,
+    globIgnore: ["index.html", "metadata.json", "**/*.{br,gz}"],
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (reply, file) =>
+      reply.header(
+        "cache-control",
+        HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "public, max-age=3600",
+      ),
+  });
+}
+
+function sendPage(reply: FastifyReply, html: string): FastifyReply {
+  return reply
+    .headers(PAGE_HEADERS)
+    .header("cache-control", "no-cache")
+    .type("text/html; charset=utf-8")
+    .send(html);
+}
+
+/**
+ * Shares the API's limit on wrong codes, past which a right code looks like a wrong one. The page
+ * loads whatever goes wrong here, and the app then says what.
+ */
+function previewedLeague(request: FastifyRequest, code: string): Promise<LeagueRow | null> {
+  return readByCode(request, code).then(
+    ({ snapshot }) => snapshot.league,
+    () => null,
+  );
+}
+
+function sendBrowsersToWatch(request: FastifyRequest, reply: FastifyReply, next: () => void): void {
+  if (!asksForPage(request)) return next();
+  reply.redirect(`/watch/${encodeURIComponent((request.params as { code: string }).code)}`);
 }
 
 function asksForPage({ method, headers }: FastifyRequest): boolean {

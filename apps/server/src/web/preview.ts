@@ -1,0 +1,40 @@
+import { goalOn } from "@step-league/core";
+import escapeHtml from "escape-html";
+import type { LeagueRow } from "../db/tables";
+
+/** Gives the page the title and tags that chat apps show for a link. Without a league it names none. */
+export function withPreview(
+  page: string,
+  kind: "watch" | "join",
+  league: LeagueRow | null,
+  origin: string,
+): string {
+  const title = !league ? "Step League" : kind === "join" ? `Join ${league.name}` : `${league.name}, live`;
+  const preview = {
+    title,
+    description: league
+      ? describe(league)
+      : "Meet a step goal that rises every day. The last one walking wins.",
+    image: `${origin}/link-preview.jpg`,
+    site_name: "Step League",
+    type: "website",
+  };
+  const head = [
+    `<title>${escapeHtml(title)}</title>`,
+    ...Object.entries(preview).map(
+      ([name, text]) => `<meta property="og:${name}" content="${escapeHtml(text)}" />`,
+    ),
+    '<meta name="twitter:card" content="summary_large_image" />',
+    '<meta name="robots" content="noindex" />',
+  ];
+  // A function, because a replacement string would give "$&" in a name a meaning.
+  return page.replace(/<title>.*?<\/title>/s, () => head.join(""));
+}
+
+/** Chat apps keep a preview for days, so it says nothing that changes. */
+function describe(league: LeagueRow): string {
+  const { durationDays, dailyIncrement } = league;
+  const [first, last] = [1, durationDays].map((day) => goalOn(league, day).toLocaleString("en-US"));
+  const goal = dailyIncrement === 0 ? `${first} steps a day` : `from ${first} to ${last} steps a day`;
+  return `${durationDays} days, ${goal}. The last one walking wins.`;
+}
