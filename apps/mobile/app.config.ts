@@ -1,5 +1,9 @@
 import type { ExpoConfig } from "expo/config";
+import loadTailwind from "tailwindcss/loadConfig.js";
 import firebaseFiles from "./plugins/firebaseFiles.js";
+
+// Expo compiles this file alone, so the tokens come through a loader that reads TypeScript.
+const colors = loadTailwind(`${__dirname}/tailwind.config.ts`).theme?.colors as { page: string };
 
 const appId = process.env.APP_ID || "com.example.stepleague";
 const hasFirebase = Boolean(firebaseFiles.ios ?? firebaseFiles.android);
@@ -22,7 +26,9 @@ const config: ExpoConfig = {
   version: "1.0.0",
   orientation: "portrait",
   userInterfaceStyle: "dark",
-  web: { bundler: "metro", output: "single" },
+  icon: "./assets/icon.png",
+  backgroundColor: colors.page,
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   ios: {
     bundleIdentifier: appId,
     googleServicesFile: firebaseFiles.ios,
@@ -31,6 +37,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: colors.page },
     googleServicesFile: firebaseFiles.android,
     // A restored backup would hold step counts, and a session without its token.
     allowBackup: false,
@@ -59,6 +66,10 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: { web: true, default: false } }],
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-localization",
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 128, backgroundColor: colors.page },
+    ],
     [
       "expo-build-properties",
       {
