@@ -13,6 +13,7 @@ import { MoveSheet } from "./MoveSheet";
 import { PlanForm } from "./PlanForm";
 import { PlanNotices } from "./PlanNotices";
 import { Timeline } from "./Timeline";
+import { shownHours } from "./timeScale";
 import { WalkBlock } from "./WalkBlock";
 
 interface DayPlanProps {
@@ -27,6 +28,7 @@ export function DayPlan({ date, now, plan, checking }: DayPlanProps): ReactEleme
   const [replanning, setReplanning] = useState(false);
   const [moving, setMoving] = useState<PlannedWalk | null>(null);
   const hours = walkingHours({ date, timezone: deviceZone() });
+  const shown = shownHours(hours, Math.min(now, planner.walks[0]?.start ?? now));
   const ahead = planner.walks.filter((walk) => !hasBegun(walk, now));
 
   const form = (
@@ -50,12 +52,12 @@ export function DayPlan({ date, now, plan, checking }: DayPlanProps): ReactEleme
         )}
       </Card>
       <PlanNotices planner={planner} />
-      <Timeline hours={hours} now={now} meetings={planner.meetings}>
+      <Timeline hours={shown} now={now} meetings={planner.meetings}>
         {planner.walks.map((walk) => (
           <WalkBlock
             key={walk.id}
             walk={walk}
-            dayStart={hours.start}
+            dayStart={shown.start}
             begun={hasBegun(walk, now)}
             disabled={planner.working}
             onDrop={(start) => planner.move(walk, start)}

@@ -74,7 +74,7 @@ async function open() {
       <App />
     </QueryClientProvider>,
   );
-  await screen.findByText("07:00", {}, { timeout: 20_000 });
+  await screen.findByText("21:00", {}, { timeout: 20_000 });
   await settle();
 }
 

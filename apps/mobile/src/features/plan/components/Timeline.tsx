@@ -4,9 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/shared/components/ui/Text";
 import { formatTime } from "@/shared/format/dates";
 import type { CalendarEvent } from "../types/calendar";
-import { POINTS_PER_MS } from "./timeScale";
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS, POINTS_PER_MS } from "./timeScale";
 
 interface TimelineProps {
   hours: Span;
