@@ -16,7 +16,7 @@ export interface SignedInUser {
   tokenHash: string;
 }
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash("sha256", token, "base64url");
 }
 

@@ -51,7 +51,12 @@ export async function buildBoard(db: Db, reading: Reading, dayIndex: number): Pr
     return view;
   }
 
-  const units = snapshot.ranking.map(({ unit, rank, aheadBy }): BoardUnit => {
+  // A lobby keeps its units in the order made, so that rows stay put under the host's finger.
+  const inLobby = league.state === "lobby";
+  const ranking = inLobby
+    ? snapshot.ranking.toSorted((a, b) => a.unit.position - b.unit.position)
+    : snapshot.ranking;
+  const units = ranking.map(({ unit, rank, aheadBy }): BoardUnit => {
     const players = unit.players.map(memberView);
     const size = players.length;
     const status = statusOf(unit);
@@ -76,8 +81,7 @@ export async function buildBoard(db: Db, reading: Reading, dayIndex: number): Pr
     league: leagueView(league, audience),
     day,
     openDays: open,
-    // A lobby's rows would jump about under the host's finger if they followed the steps.
-    units: league.state === "lobby" ? units : inBoardOrder(units, finished),
+    units: inLobby ? units : inBoardOrder(units, finished),
   };
 }
 

@@ -1,0 +1,119 @@
+import { dayResultsSchema, playerHistorySchema, recapSchema } from "@step-league/core";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { ok } from "./harness";
+import { boardOf, buy, memberOf, playDay, signInAll, startedWith, walk } from "./leagues";
+import { refusal, serverForTest } from "./support";
+
+/** Ana goes met, met, pass, met and wins. Ben is out on day 4, and Cy on day 2. */
+async function played(names = ["Ana", "Ben", "Cy"] as [string, string, string]) {
+  const server = await serverForTest();
+  const [ana, ben, cy] = await signInAll(server, ...names);
+  const league = await startedWith([ana, ben, cy], { durationDays: 7, startGoal: 1000, dailyIncrement: 0 });
+  const path = `/leagues/${league.id}`;
+  expect(await ana.get(`${path}/recap`)).toMatchObject(refusal(409, "LEAGUE_NOT_FINISHED"));
+  expect(await ana.post(`${path}/rematch`)).toMatchObject(refusal(409, "LEAGUE_NOT_FINISHED"));
+  for (const [index, [a, b]] of [
+    [1000, 2000],
+    [1000, 0],
+    [500, 2000],
+    [1000, 10],
+  ].entries()) {
+    await playDay(server, league, index + 1, [
+      [ana, a!],
+      [ben, b!],
+    ]);
+  }
+  return { server, ana, ben, cy, league, path };
+}
+
+test("the recap comes with Pro, and counts totals, streaks and eliminations", async () => {
+  const { ana, ben, league, path } = await played();
+  expect(await ben.get(`${path}/recap`)).toMatchObject(refusal(402, "PRO_REQUIRED"));
+  await buy(ana, "league_pro", league.id);
+  const recap = recapSchema.parse(await ok(ben.get(`${path}/recap`)));
+  expect(recap.totalSteps).toBe(7510);
+  expect(recap.units.map((unit) => [unit.name, unit.totalSteps, unit.longestStreak])).toEqual([
+    ["Ana", 3500, 2],
+    ["Ben", 4010, 1],
+    ["Cy", 0, 0],
+  ]);
+  expect(recap.eliminationsByDay.map((day) => day.players)).toEqual([0, 1, 0, 1]);
+});
+
+test("a rematch copies the settings, and is offered until a player joins it or it starts", async () => {
+  const { ana, ben, cy, league, path } = await played();
+  expect(await ben.post(`${path}/rematch`)).toMatchObject(refusal(403, "HOST_ONLY"));
+  const [rematch, again] = await Promise.all([
+    ok(ana.post(`${path}/rematch`)),
+    ok(ana.post(`${path}/rematch`)),
+  ]);
+  expect(again.id).toBe(rematch.id);
+  expect(rematch).toMatchObject({
+    state: "lobby",
+    startDate: "2027-02-06",
+    startGoal: 1000,
+    winnerUnitId: null,
+  });
+  const offers = () =>
+    Promise.all([ana, ben, cy].map(async (user) => (await ok(user.get("/leagues"))).rematches));
+  const offer = { code: rematch.code, name: league.name, formerLeagueId: league.id };
+  expect(await offers()).toEqual([[], [offer], [offer]]);
+  await ok(ben.post("/leagues/join", { code: rematch.code }));
+  expect(await offers()).toEqual([[], [], [offer]]);
+  await ok(ana.post(`/leagues/${rematch.id}/start`));
+  expect(await offers()).toEqual([[], [], []]);
+});
+
+test("the export has a row for each player and day, keeps accents, and holds no formula", async () => {
+  const { server, ana, ben, path } = await played(['Zoë "Z", Jr', "=SUM(A1)", "Cy;+1"]);
+  await walk(ben, "2027-02-04", 7000);
+  expect(await ben.get(`${path}/export.csv`)).toMatchObject(refusal(403, "HOST_ONLY"));
+  const answer = await fetch(`${server.url}${path}/export.csv`, {
+    headers: { authorization: `Bearer ${ana.token}` },
+  });
+  expect(answer.headers.get("content-type")).toBe("text/csv; charset=utf-8");
+  const lines = Buffer.from(await answer.arrayBuffer())
+    .toString()
+    .split("\r\n");
+  expect(lines).toHaveLength(1 + 3 * 4 + 1);
+  expect(lines[0]).toMatch(/^\uFEFFRank,Player,Unit,Day,Date,Goal,Steps,/);
+  expect([lines[3], lines[8], lines[12]]).toEqual([
+    '1,"Zoë ""Z"", Jr","Zoë ""Z"", Jr",3,2027-02-03,1000,500,phone,1000,500,pass,yes,2027-02-03T20:00:00.000Z,',
+    "2,'=SUM(A1),'=SUM(A1),4,2027-02-04,1000,10,phone,1000,10,missed,,2027-02-04T20:00:00.000Z,7000",
+    "3,Cy;'+1,Cy;'+1,4,2027-02-04,1000,0,,1000,0,out,,,",
+  ]);
+});
+
+test("public answers hold nothing private, and a player can be a number there", async () => {
+  const { server, ana, ben, cy, league, path } = await played(["Ana", "Benedikt", "Cy"]);
+  await buy(ana, "league_pro", league.id);
+  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .png()
+    .toBuffer();
+  const { photoUrl } = await ok(ben.put("/me/photo", { image: image.toString("base64") }));
+  await ok(ben.patch("/me", { timezone: "Pacific/Auckland" }));
+  const { id } = memberOf(await boardOf(ana, league), ben);
+  const live = `/live/${league.code.toLowerCase()}`;
+  const publicText = async () => {
+    const paths = ["", "/days/2", `/players/${id}`, "/recap"];
+    // A member's own token unlocks nothing here.
+    return JSON.stringify(await Promise.all(paths.map((each) => ok(ana.get(live + each)))));
+  };
+
+  const open = await publicText();
+  expect(open).toContain("Benedikt");
+  expect(open).toContain(photoUrl);
+  const secrets = [ana.user.id, ben.user.id, cy.user.id, "example.com", "Auckland", "iPhone", "T20:00"];
+  for (const secret of [...secrets, "hostId", "userId", "sourceName", "syncedAt", "arrivedAt"]) {
+    expect(open).not.toContain(secret);
+  }
+
+  await ok(ben.patch("/me", { anonymousOnLive: true }));
+  expect(await publicText()).not.toMatch(new RegExp(`Benedikt|${photoUrl}`));
+  const history = playerHistorySchema.parse(await ok(server.guest.get(`${live}/players/${id}`)));
+  expect(history).toMatchObject({ displayName: "Player 2", photoUrl: null });
+  expect(history.days[1]!.payerName).toBe("Player 2");
+  const { results } = dayResultsSchema.parse(await ok(cy.get(`${path}/days/1`)));
+  expect(results[0]).toMatchObject({ name: "Benedikt", members: [{ photoUrl, sourceName: "iPhone" }] });
+});
