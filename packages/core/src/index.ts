@@ -1,3 +1,4 @@
+export * from "./account/namesakes";
 export * from "./api/account";
 export * from "./api/board";
 export * from "./api/fields";

@@ -2,10 +2,12 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
 import { blaming, OperatorError } from "../lib/operatorError";
 import type { Db } from "./database";
 import * as leagues from "./migrations/001-leagues";
+import * as store from "./migrations/002-store";
 import * as plans from "./migrations/003-plans";
 
 const MIGRATIONS: Record<string, Migration> = {
   "001-leagues": leagues,
+  "002-store": store,
   "003-plans": plans,
 };
 

@@ -1,4 +1,4 @@
-import type { League, Sku, StepSource, Verdict } from "@step-league/core";
+import type { League, Sku, StepSource, StoreName, Verdict } from "@step-league/core";
 
 // Ids are text, dates are YYYY-MM-DD and instants are epoch milliseconds, on both engines.
 
@@ -96,6 +96,18 @@ export interface ClosedDayRow {
   survivors: number;
 }
 
+/** Outlives the account, so that a transaction grants once, ever. */
+export interface PurchaseRow {
+  store: StoreName;
+  transactionId: string;
+  userId: string | null;
+  sku: Sku;
+  purchasedAt: number;
+  /** A subscription's end. The wallet holds the latest among those not revoked. */
+  expiresAt: number | null;
+  revoked: Flag;
+}
+
 export interface WalletRow {
   userId: string;
   leagueProCredits: number;
@@ -124,8 +136,7 @@ export interface Tables {
   /** One row, which every process writes. */
   heartbeat: { id: 1; at: number };
   holds: { from: number; until: number };
-  /** Outlives the account, so that a transaction grants once, ever. */
-  purchases: { transactionId: string; userId: string | null; sku: Sku; purchasedAt: number };
+  purchases: PurchaseRow;
   wallets: WalletRow;
   /** `walks` is JSON: a plan is only ever read and written whole. */
   walkPlans: { id: string; userId: string; date: string; walks: string };

@@ -1,4 +1,5 @@
 import type { Feature } from "../context";
+import { accountRoutes } from "./account/account.routes";
 import { authRoutes } from "./auth/auth.routes";
 import { boardRoutes } from "./board/board.routes";
 import { healthRoutes } from "./health/health.routes";
@@ -9,7 +10,6 @@ import { planRoutes } from "./plans/plans.routes";
 import { profileRoutes } from "./profile/profile.routes";
 import { resultRoutes } from "./results/results.routes";
 import { stepRoutes } from "./steps/steps.routes";
-import { storesRoutes } from "./store/receipts/stores.routes";
 import { storeRoutes } from "./store/store.routes";
 
 export const FEATURES: Feature[] = [
@@ -23,6 +23,6 @@ export const FEATURES: Feature[] = [
   boardRoutes,
   resultRoutes,
   storeRoutes,
-  storesRoutes,
   planRoutes,
+  accountRoutes,
 ];

@@ -20,7 +20,7 @@ export interface Act extends Write {
 /** Runs a user's write in one transaction, after their earlier ones. */
 export function act<T>(
   { db, clock }: Pick<Context, "db" | "clock">,
-  request: FastifyRequest,
+  request: { user: { id: string } },
   work: (act: Act) => Promise<T>,
 ): Promise<T> {
   return db.transaction().execute(async (trx) => {

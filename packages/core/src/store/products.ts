@@ -1,6 +1,8 @@
 import type { League } from "../api/league";
 import type { Sku } from "../api/store";
 
+export const DROPS_PER_PACK = 3;
+
 export function isSubscription(sku: Sku): boolean {
   return sku === "host_pro_monthly" || sku === "host_pro_yearly";
 }

@@ -151,20 +151,6 @@ export async function up(db: Db): Promise<void> {
     ) ${clustered}`,
     `create table heartbeat (id integer primary key, at bigint not null)`,
     `create table holds ("from" bigint primary key, until bigint not null)`,
-
-    `create table purchases (
-      "transactionId" text primary key,
-      "userId" text references users on delete set null,
-      sku text not null,
-      "purchasedAt" bigint not null
-    )`,
-    `create index "purchasesByUser" on purchases ("userId")`,
-    `create table wallets (
-      "userId" text primary key references users on delete cascade,
-      "leagueProCredits" integer not null check ("leagueProCredits" >= 0),
-      "hostProUntil" bigint,
-      "supplyDrops" integer not null check ("supplyDrops" >= 0)
-    )`,
   ];
   for (const statement of statements) await sql.raw(statement).execute(db);
 }

@@ -85,6 +85,13 @@ export async function forgetOldSignIns(db: Db, now: number): Promise<void> {
     .execute();
 }
 
+export async function forgetSignInsOf(context: Context, trx: Trx, email: string): Promise<void> {
+  const emailKey = keyed(context, email);
+  await lockName(trx, emailKey);
+  await trx.deleteFrom("signInCodes").where("emailKey", "=", emailKey).execute();
+  await trx.deleteFrom("signInEvents").where("emailKey", "=", emailKey).execute();
+}
+
 function withEmailLocked<T>(
   context: Context,
   email: string,

@@ -64,7 +64,7 @@ function unitNamed(roster: Roster, name: string): RosterUnit | undefined {
   return roster.units.find((unit) => unit.name?.toLowerCase() === name.toLowerCase());
 }
 
-function numberedName(roster: Roster, number = 1): string {
+export function numberedName(roster: Roster, number = 1): string {
   const name = `${roster.league.mode === "duo" ? "Duo" : "Team"} ${number}`;
   return unitNamed(roster, name) ? numberedName(roster, number + 1) : name;
 }

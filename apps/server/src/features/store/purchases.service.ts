@@ -1,59 +1,91 @@
-import { isProForGood, type Entitlements, type Receipt } from "@step-league/core";
+import { DROPS_PER_PACK, isProForGood, isSubscription, type Entitlements } from "@step-league/core";
 import { DateTime } from "luxon";
-import type { Act } from "../../http/act";
-import { Refusal } from "../../http/refusal";
+import type { Context } from "../../context";
+import type { PurchaseRow } from "../../db/tables";
+import { act as actAs, type Act } from "../../http/act";
 import { lockLeagues } from "../closing/settle";
 import { lockAsHost } from "../leagues/access";
-import { hostedBy } from "../leagues/leagues.queries";
+import { currentFor } from "../leagues/leagues.queries";
 import { applyHostPro, makePro } from "./pro";
-import { addToWallet, readEntitlements, readWallet } from "./wallet";
+import { changePurchase, claimPurchase, findPurchase, latestSubscriptionEnd } from "./purchases.queries";
+import type { Sale } from "./receipts/sale";
+import { addToWallet, readEntitlements, readWallet, spendCredit, takeFromWallet, type Goods } from "./wallet";
 
-const DROPS_PER_PACK = 3;
+/** A sale that grants nothing is not thrown as a refusal, because what it takes away must be committed. */
+export type Redeemed = { entitlements: Entitlements } | { worthless: string };
 
-export async function grantPurchase(act: Act, receipt: Receipt): Promise<Entitlements> {
+/** Brings the account into line with a sale, however often it is sent. */
+export async function redeem(act: Act, sale: Sale, leagueId: string | undefined): Promise<Redeemed> {
   const { trx, user, clock } = act;
-  if (await claimTransaction(act, receipt)) {
-    if (receipt.sku === "supply_drops_3") await addToWallet(trx, user.id, { supplyDrops: DROPS_PER_PACK });
-    else if (receipt.sku === "league_pro") await grantLeaguePro(act, receipt.leagueId);
-    else await grantHostPro(act, receipt.sku === "host_pro_yearly" ? 12 : 1);
+  const earlier = await claimPurchase(act, sale);
+  if (sale.revoked || earlier?.revoked) {
+    await revoke(act, sale, earlier);
+    return { worthless: "This purchase was refunded or replaced." };
   }
-  return readEntitlements(trx, user.id, clock());
+
+  if (isSubscription(sale.sku)) {
+    const expiresAt =
+      sale.expiresAt ?? (earlier ? earlier.expiresAt : await endOfLocalSubscription(act, sale));
+    if (expiresAt !== earlier?.expiresAt) {
+      await changePurchase(trx, sale, { expiresAt });
+      await refreshHostPro(act);
+    }
+    if (sale.expiresAt !== null && sale.expiresAt <= clock())
+      return { worthless: "This subscription has ended." };
+  } else if (!earlier) {
+    await addToWallet(trx, user.id, goodsOf(sale));
+    if (sale.sku === "league_pro" && leagueId) await upgradeWithCredit(act, leagueId);
+  }
+  return { entitlements: await readEntitlements(trx, user.id, clock()) };
 }
 
-/** A transaction grants once, ever, to one account. False if this account has had it already. */
-async function claimTransaction(
-  { trx, user, clock }: Act,
-  { transactionId, sku }: Receipt,
-): Promise<boolean> {
-  const claimed = await trx
-    .insertInto("purchases")
-    .values({ transactionId, userId: user.id, sku, purchasedAt: clock() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("transactionId")
-    .executeTakeFirst();
-  if (claimed) return true;
-  await trx
-    .selectFrom("purchases")
-    .select("userId")
-    .where("transactionId", "=", transactionId)
-    .where("userId", "=", user.id)
-    .executeTakeFirstOrThrow(
-      () => new Refusal("TRANSACTION_USED", "That purchase belongs to another account."),
-    );
-  return false;
+/** Ends the subscription that a sale replaces, which may be another account's: one payment, one Host Pro. */
+export async function revokeReplaced(context: Context, sale: Sale, buyerId: string): Promise<void> {
+  if (!sale.replaces) return;
+  const replaced = { ...sale, transactionId: sale.replaces };
+  const known = await findPurchase(context.db, replaced);
+  const id = known ? known.userId : buyerId;
+  if (id === null) return;
+  await actAs(context, { user: { id } }, async (act) =>
+    revoke(act, replaced, await claimPurchase(act, replaced)),
+  );
 }
 
-async function grantLeaguePro(act: Act, leagueId: string | undefined): Promise<void> {
-  const locked = leagueId ? await lockAsHost(act, leagueId) : null;
-  if (locked && !isProForGood(locked.league)) await makePro(act.trx, locked.league, "league", locked.now);
-  else await addToWallet(act.trx, act.user.id, { leagueProCredits: 1 });
+/** Spends a credit on one of the user's leagues. One that is Pro for good leaves the credit unspent. */
+export async function upgradeWithCredit(act: Act, leagueId: string): Promise<void> {
+  const { league, now } = await lockAsHost(act, leagueId);
+  if (isProForGood(league)) return;
+  await spendCredit(act.trx, act.user.id);
+  await makePro(act.trx, league, "league", now);
 }
 
-async function grantHostPro(act: Act, months: number): Promise<void> {
-  const { trx, user } = act;
-  const { leagues, now } = await lockLeagues(act, hostedBy(user.id));
+/** Marks the record even if it never granted, so that an older copy of its receipt cannot grant later. */
+async function revoke(act: Act, sale: Sale, earlier: PurchaseRow | null): Promise<void> {
+  if (earlier?.revoked) return;
+  await changePurchase(act.trx, sale, { revoked: 1 });
+  if (!earlier) return;
+  if (isSubscription(earlier.sku)) await refreshHostPro(act);
+  else await takeFromWallet(act.trx, act.user.id, goodsOf(sale), act.clock());
+}
+
+function goodsOf({ sku, quantity }: Sale): Goods {
+  return sku === "league_pro" ? { leagueProCredits: quantity } : { supplyDrops: quantity * DROPS_PER_PACK };
+}
+
+/** A local subscription follows on from the one that is running. */
+async function endOfLocalSubscription({ trx, user, clock }: Act, { sku }: Sale): Promise<number> {
+  const now = clock();
   const from = (await readWallet(trx, user.id, now)).hostProUntil ?? now;
-  const hostProUntil = DateTime.fromMillis(from, { zone: "utc" }).plus({ months }).toMillis();
-  await addToWallet(trx, user.id, { hostProUntil });
-  await applyHostPro(trx, leagues, hostProUntil, now);
+  const months = sku === "host_pro_yearly" ? 12 : 1;
+  return DateTime.fromMillis(from, { zone: "utc" }).plus({ months }).toMillis();
+}
+
+async function refreshHostPro(act: Act): Promise<void> {
+  const { trx, user } = act;
+  // Leagues that they only play in are locked too, since one may be passing to them at this moment.
+  const { leagues, now } = await lockLeagues(act, currentFor(user.id));
+  await addToWallet(trx, user.id, { hostProUntil: await latestSubscriptionEnd(trx, user.id) });
+  const { hostProUntil } = await readWallet(trx, user.id, now);
+  const hosted = leagues.filter((league) => league.hostId === user.id);
+  await applyHostPro(trx, hosted, hostProUntil, now);
 }

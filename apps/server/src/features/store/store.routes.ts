@@ -1,25 +1,59 @@
-import { entitlementsSchema, receiptSchema } from "@step-league/core";
+import { acceptedStoresSchema, entitlementsSchema, receiptSchema } from "@step-league/core";
 import type { App, Context } from "../../context";
 import { actOnce } from "../../http/act";
-import { Refusal } from "../../http/refusal";
-import { grantPurchase } from "./purchases.service";
+import { createLimit } from "../../http/limits";
+import { MINUTE_MS } from "../../lib/time";
+import { leagueParams } from "../leagues/reading";
+import { redeem, revokeReplaced, upgradeWithCredit } from "./purchases.service";
+import { acceptedStores, createReceiptCheck } from "./receipts/receipts";
+import { receiptRefused } from "./receipts/sale";
 import { readEntitlements } from "./wallet";
 
 const response = { 200: entitlementsSchema };
 
 export function storeRoutes(app: App, context: Context): void {
+  const checkReceipt = createReceiptCheck(context);
+  // Each receipt may cost a call to its store, whose quota all buyers share.
+  const limitReceipts = createLimit(app, context, {
+    per: "account",
+    max: 60,
+    windowMs: MINUTE_MS,
+    cause: "Too many receipts.",
+  });
+
   app.get("/entitlements", { schema: { summary: "What the user has bought", response } }, (request) =>
     readEntitlements(context.db, request.user.id, context.clock()),
+  );
+
+  app.get(
+    "/purchases/stores",
+    { schema: { summary: "The stores whose receipts are taken", response: { 200: acceptedStoresSchema } } },
+    async () => ({ stores: acceptedStores(context.config) }),
   );
 
   app.post(
     "/purchases",
     { schema: { summary: "Redeem a receipt", body: receiptSchema, response } },
     async (request) => {
-      if (context.config.billing !== "local" || request.body.store !== "local") {
-        throw new Refusal("STORE_NOT_ACCEPTED", "This server does not take purchases from that store.");
-      }
-      return actOnce(context, request, (current) => grantPurchase(current, request.body));
+      const { body, user } = request;
+      if (body.store !== "local") await limitReceipts(request);
+      const sale = await checkReceipt(body, user.id);
+      const redeemed = await actOnce(context, request, (current) => redeem(current, sale, body.leagueId));
+      await revokeReplaced(context, sale, user.id);
+      if ("worthless" in redeemed) throw receiptRefused(redeemed.worthless);
+      // Only once the grant is durable. If this fails, the app sends the receipt again.
+      await sale.acknowledge?.();
+      return sale.replaces ? readEntitlements(context.db, user.id, context.clock()) : redeemed.entitlements;
     },
+  );
+
+  app.post(
+    "/leagues/:id/pro",
+    { schema: { summary: "Spend a League Pro credit on a league", params: leagueParams, response } },
+    (request) =>
+      actOnce(context, request, async (current) => {
+        await upgradeWithCredit(current, request.params.id);
+        return readEntitlements(current.trx, current.user.id, current.clock());
+      }),
   );
 }

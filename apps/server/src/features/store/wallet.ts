@@ -7,6 +7,7 @@ import { isoOrNull } from "../../lib/time";
 // A wallet is written only while its user's row is locked.
 
 type Wallet = Omit<WalletRow, "userId">;
+export type Goods = Partial<Omit<Wallet, "hostProUntil">>;
 
 /** `hostProUntil` is null once it has lapsed. */
 export async function readWallet(db: Db, userId: string, now: number): Promise<Wallet> {
@@ -37,6 +38,19 @@ export async function addToWallet(trx: Trx, userId: string, gain: Partial<Wallet
         hostProUntil,
       })),
     )
+    .execute();
+}
+
+/** Takes back what a refund covered, as far as it is still there. */
+export async function takeFromWallet(trx: Trx, userId: string, goods: Goods, now: number): Promise<void> {
+  const { leagueProCredits, supplyDrops } = await readWallet(trx, userId, now);
+  await trx
+    .updateTable("wallets")
+    .set({
+      leagueProCredits: Math.max(0, leagueProCredits - (goods.leagueProCredits ?? 0)),
+      supplyDrops: Math.max(0, supplyDrops - (goods.supplyDrops ?? 0)),
+    })
+    .where("userId", "=", userId)
     .execute();
 }
 

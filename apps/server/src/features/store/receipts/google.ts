@@ -72,12 +72,13 @@ async function readProduct(play: PlayApi, sku: Sku, token: string): Promise<Fact
 async function readSubscription(play: PlayApi, sku: Sku, token: string): Promise<Facts> {
   const subscription = await play.get(`subscriptionsv2/tokens/${token}`, subscriptionSchema);
   const state = subscription.subscriptionState;
-  const item = subscription.lineItems.find(({ productId }) => productId === sku);
-  if (!item) throw otherProduct();
+  if (!subscription.lineItems.some(({ productId }) => productId === sku)) throw otherProduct();
   if (state === "SUBSCRIPTION_STATE_PENDING") throw pending();
   if (state === "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED") {
     throw receiptRefused("This purchase was never paid for.");
   }
+  // While a change of plan waits for the period to end, only the old plan's item has an end.
+  const ends = subscription.lineItems.flatMap(({ expiryTime }) => (expiryTime ? Date.parse(expiryTime) : []));
   const account =
     subscription.externalAccountIdentifiers ??
     subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
@@ -86,7 +87,7 @@ async function readSubscription(play: PlayApi, sku: Sku, token: string): Promise
     accountId: account?.obfuscatedExternalAccountId ?? undefined,
     isTest: subscription.testPurchase != null,
     // A paused or unpaid subscription may run again under the same token, so it is not revoked.
-    expiresAt: RUNNING_STATES.includes(state) && item.expiryTime ? Date.parse(item.expiryTime) : 0,
+    expiresAt: RUNNING_STATES.includes(state) ? Math.max(0, ...ends) : 0,
     revoked: false,
     replaces: subscription.linkedPurchaseToken ?? undefined,
     acknowledge:

@@ -1,0 +1,151 @@
+import { afterAll, expect, onTestFinished, test } from "vitest";
+import { loadConfig } from "../src/config";
+import { ok } from "./harness";
+import { boardOf, create, signInAll } from "./leagues";
+import { BUNDLE_ID, startAppStore } from "./stores/appStore";
+import { fileWith } from "./stores/files";
+import { refusal, serverForTest } from "./support";
+
+const NOTHING = { leagueProCredits: 0, hostProUntil: null, supplyDrops: 0 };
+const MARCH = "2027-03-01T08:00:00.000Z";
+const APRIL = "2027-04-01T08:00:00.000Z";
+const refused = (message) => refusal(402, "RECEIPT_REFUSED", { message: expect.stringContaining(message) });
+const owned = (user) => ok(user.get("/entitlements"));
+
+const appStore = await startAppStore();
+afterAll(() => appStore.close());
+
+const settings = () => ({
+  BILLING: "stores",
+  APPLE_BUNDLE_ID: BUNDLE_ID,
+  APPLE_APP_ID: "1234567890",
+  APPLE_ROOT_CERTS: fileWith(appStore.rootCertificate),
+});
+
+async function start(env = {}) {
+  const server = await serverForTest({ env: { ...settings(), ...env } });
+  const [ana, ben] = await signInAll(server, "Ana", "Ben");
+  const receipt = (sku, fields = {}, sign = appStore.sign) => {
+    const transaction = { transactionId: "1001", productId: sku, appAccountToken: ana.user.id, ...fields };
+    return {
+      store: "apple",
+      sku,
+      transactionId: transaction.transactionId,
+      signedTransaction: sign(transaction),
+    };
+  };
+  return { server, ana, ben, receipt, send: (...args) => ana.post("/purchases", receipt(...args)) };
+}
+
+test("a signed transaction grants once, by its quantity", async () => {
+  const { ana, send } = await start();
+  expect(await ok(ana.get("/purchases/stores"))).toEqual({ stores: ["apple"] });
+  await ok(send("supply_drops_3", { quantity: 2, appAccountToken: ana.user.id.toUpperCase() }));
+  await ok(send("supply_drops_3", { quantity: 2 }));
+  await ok(send("league_pro", { transactionId: "1002" }));
+  expect(await owned(ana)).toEqual({ ...NOTHING, supplyDrops: 6, leagueProCredits: 1 });
+});
+
+test("forged, foreign, free, expired and refunded transactions grant nothing", async () => {
+  const { ana, ben, receipt, send } = await start();
+  const otherStore = await startAppStore();
+  onTestFinished(() => otherStore.close());
+  const altered = (transaction) => {
+    const [header, , signature] = appStore.sign({ ...transaction, productId: "supply_drops_3" }).split(".");
+    return [header, appStore.sign(transaction).split(".")[1], signature].join(".");
+  };
+  const unsigned = (transaction) =>
+    appStore.sign({ ...transaction, environment: "Xcode" }).replace(/[^.]+$/, "");
+
+  for (const sign of [
+    otherStore.sign,
+    appStore.newSigner({ revoked: true }),
+    altered,
+    unsigned,
+    () => "text",
+  ]) {
+    expect(await send("league_pro", {}, sign)).toMatchObject(refused("not signed"));
+  }
+  for (const [fields, message] of [
+    [{ bundleId: "com.example.other" }, "another app"],
+    [{ productId: "supply_drops_3" }, "another purchase"],
+    [{ appAccountToken: ben.user.id }, "another account"],
+    [{ appAccountToken: undefined }, "another account"],
+    [{ environment: "Sandbox" }, "test purchases"],
+    [{ environment: "Xcode" }, "not signed"],
+    [{ environment: "LocalTesting" }, "not signed"],
+    [{ revocationDate: Date.parse("2027-01-20") }, "refunded"],
+    // The copy that was signed before the refund.
+    [{}, "refunded"],
+  ]) {
+    expect(await send("league_pro", fields)).toMatchObject(refused(message));
+  }
+  for (const expiresDate of [Date.parse("2027-02-01T08:00:00Z"), undefined]) {
+    expect(await send("host_pro_monthly", { transactionId: "1002", expiresDate })).toMatchObject(
+      refused("ended"),
+    );
+  }
+  const genuine = receipt("league_pro", { transactionId: "1003" });
+  expect(await ana.post("/purchases", { ...genuine, transactionId: "1004" })).toMatchObject(
+    refused("another purchase"),
+  );
+  expect(await ben.post("/purchases", genuine)).toMatchObject(refused("another account"));
+  expect([await owned(ana), await owned(ben)]).toEqual([NOTHING, NOTHING]);
+});
+
+test("sandbox purchases count with TEST_PURCHASES=on, and Xcode's never do", async () => {
+  const { send } = await start({ TEST_PURCHASES: "on" });
+  expect(await send("league_pro", { environment: "Xcode" })).toMatchObject(refused("not signed"));
+  expect((await ok(send("league_pro", { environment: "Sandbox" }))).leagueProCredits).toBe(1);
+});
+
+test("a renewal moves the end, an older receipt doesn't move it back, and a refund ends it", async () => {
+  const { server, ana, send } = await start();
+  const first = { expiresDate: Date.parse(MARCH) };
+  const renewal = { transactionId: "1002", expiresDate: Date.parse(APRIL) };
+  expect((await ok(send("host_pro_monthly", first))).hostProUntil).toBe(MARCH);
+  const lobby = await create(ana);
+  await ok(send("host_pro_monthly", renewal));
+  expect((await ok(send("host_pro_monthly", first))).hostProUntil).toBe(APRIL);
+  server.clock.set(MARCH);
+  expect((await boardOf(ana, lobby)).league.isPro).toBe(true);
+
+  await send("host_pro_monthly", { ...renewal, revocationDate: server.clock.now() });
+  expect(await send("host_pro_monthly", renewal)).toMatchObject(refused("refunded"));
+  expect(await owned(ana)).toEqual(NOTHING);
+  expect((await boardOf(ana, lobby)).league.isPro).toBe(false);
+});
+
+test("a refund takes back what is left of the purchase, once", async () => {
+  const { server, ana, send } = await start();
+  await ok(send("supply_drops_3"));
+  await ok(send("supply_drops_3", { transactionId: "1002" }));
+  await ok(send("league_pro", { transactionId: "1003" }));
+  await create(ana, { mode: "team" });
+  const refund = { revocationDate: server.clock.now() };
+  await send("supply_drops_3", refund);
+  await send("supply_drops_3", refund);
+  expect(await send("league_pro", { ...refund, transactionId: "1003" })).toMatchObject(refused("refunded"));
+  expect(await owned(ana)).toEqual({ ...NOTHING, supplyDrops: 3 });
+});
+
+test("while the certificate check can't be made, the error is retryable", async () => {
+  const { ana, send } = await start();
+  appStore.down = true;
+  onTestFinished(() => void (appStore.down = false));
+  expect(await send("league_pro")).toMatchObject(refusal(503, "UNAVAILABLE"));
+  expect(await owned(ana)).toEqual(NOTHING);
+  appStore.down = false;
+  expect((await ok(send("league_pro"))).leagueProCredits).toBe(1);
+});
+
+test.each([
+  [{ APPLE_APP_ID: undefined }, "APPLE_APP_ID"],
+  [{ APPLE_APP_ID: "id123" }, "APPLE_APP_ID"],
+  [{ APPLE_ROOT_CERTS: "no-such-file.cer" }, "APPLE_ROOT_CERTS"],
+  [{ GOOGLE_PACKAGE_NAME: BUNDLE_ID }, "GOOGLE_SERVICE_ACCOUNT"],
+])("the server refuses to start with %o", (change, named) => {
+  expect(() => loadConfig({ SECRET: "a-secret-that-only-the-tests-use", ...settings(), ...change })).toThrow(
+    named,
+  );
+});
