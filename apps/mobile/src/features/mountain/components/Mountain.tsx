@@ -1,8 +1,9 @@
 import type { Board } from "@step-league/core";
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
-import { frameOf, type Frame } from "../services/camera";
-import { climbOf } from "../services/climb";
+import { frameOf } from "../services/camera";
+import { climbOf, cutLineOf } from "../services/climb";
+import type { Size } from "../services/world";
 import { scene } from "../tokens";
 import { Scene } from "./Scene";
 
@@ -18,14 +19,16 @@ export const Mountain = memo(function Mountain({
   viewerMembershipId,
   onOpenPlayer,
 }: MountainProps): ReactElement {
-  const [frame, setFrame] = useState<Frame | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
   const climb = useMemo(() => climbOf(board, viewerMembershipId), [board, viewerMembershipId]);
+  const cutLine = cutLineOf(climb);
+  const frame = useMemo(() => size && frameOf(size, cutLine), [size, cutLine]);
 
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const [width, height] = [Math.ceil(layout.width), Math.ceil(layout.height)];
-    // A covered screen measures 0 on the web. Keeping the old frame keeps the camera for the way back.
-    if (width > 0 && height > 0 && (width !== frame?.width || height !== frame.height))
-      setFrame(frameOf({ width, height }));
+    // A covered screen measures 0 on the web. Keeping the old size keeps the camera for the way back.
+    if (width > 0 && height > 0 && (width !== size?.width || height !== size.height))
+      setSize({ width, height });
   };
 
   return (

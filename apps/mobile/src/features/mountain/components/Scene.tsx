@@ -8,7 +8,7 @@ import { withinBounds, type Frame, type Shot } from "../services/camera";
 import type { Climb } from "../services/climb";
 import { headCount } from "../services/crowds";
 import { layOut, type Marker } from "../services/markers";
-import { openingShot, shotOpening, viewerShot } from "../services/shots";
+import { openingShot, shotInside, viewerShot } from "../services/shots";
 import { describeClimb } from "../services/words";
 import { CampSign } from "./CampSign";
 import { Controls } from "./Controls";
@@ -49,7 +49,7 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
 
   const draw = (marker: Marker): ReactElement => {
     const { subject } = marker;
-    const open = (): void => explore(shotOpening(frame, markers, marker, camera.shot().scale));
+    const open = (): void => explore(shotInside(frame, markers, marker, camera.shot().scale));
     switch (subject.kind) {
       case "camp":
         return <CampSign day={subject.day} reached={subject.day <= climb.daysDone} />;

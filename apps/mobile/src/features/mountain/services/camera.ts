@@ -5,7 +5,7 @@ export interface Shot extends Point {
   scale: number;
 }
 
-/** What follows from the panel's size. */
+/** What follows from the panel's size and the day. */
 export interface Frame extends Size {
   /** The square that one face and its touch target take. */
   cell: number;
@@ -15,20 +15,22 @@ export interface Frame extends Size {
   zoomStep: number;
   minScale: number;
   maxScale: number;
+  /** Its altitude, while there is one. */
+  cutLine: number | null;
 }
 
 const ROUGH_STEP = 1.6;
 /** At the closest level a face covers no more of the world than this, so that 100 fit round one camp. */
 const CLOSEST_CELL = 13;
 
-export function frameOf({ width, height }: Size): Frame {
+export function frameOf({ width, height }: Size, cutLine: number | null): Frame {
   const cell = Math.min(width, height) >= 640 ? 54 : 44;
   const minScale = Math.min(width / (WORLD.right - WORLD.left), height / (WORLD.bottom - WORLD.top));
   const range = Math.max(ROUGH_STEP, cell / CLOSEST_CELL / minScale);
   const steps = Math.round(Math.log(range) / Math.log(ROUGH_STEP));
   const zoomStep = range ** (1 / steps);
   const levels = Array.from({ length: steps + 1 }, (_, level) => minScale * zoomStep ** level);
-  return { width, height, cell, levels, zoomStep, minScale, maxScale: minScale * zoomStep ** steps };
+  return { width, height, cell, levels, zoomStep, minScale, maxScale: minScale * zoomStep ** steps, cutLine };
 }
 
 /** A level's layout holds from its own scale upward, where the gaps between faces only grow. */
@@ -39,15 +41,23 @@ export function levelAt(frame: Frame, scale: number): number {
   return level;
 }
 
+/** The world, and on the first and last days enough more for a team to stand on each side of the cut line. */
+export function altitudesAt({ cutLine, cell }: Frame, scale: number): { top: number; bottom: number } {
+  "worklet";
+  if (cutLine === null) return WORLD;
+  const room = (2.6 * cell) / scale;
+  return { top: Math.min(WORLD.top, cutLine - room), bottom: Math.max(WORLD.bottom, cutLine + room) };
+}
+
 /** Where the middle of the panel may be. Spare width is shared out; spare height is sky. */
 export function boundsAt(frame: Frame, scale: number): Record<keyof Point, [number, number]> {
   "worklet";
   const [halfWidth, halfHeight] = [frame.width / scale / 2, frame.height / scale / 2];
   const middle = (WORLD.left + WORLD.right) / 2;
-  const lowest = WORLD.bottom - halfHeight;
+  const { top, bottom } = altitudesAt(frame, scale);
   return {
     x: [Math.min(middle, WORLD.left + halfWidth), Math.max(middle, WORLD.right - halfWidth)],
-    y: [Math.min(lowest, WORLD.top + halfHeight), lowest],
+    y: [Math.min(WORLD.bottom - halfHeight, top + halfHeight), bottom - halfHeight],
   };
 }
 

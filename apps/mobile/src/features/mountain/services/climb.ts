@@ -1,4 +1,5 @@
 import { unitGoal, type Board, type BoardMember, type BoardUnit, goalOn } from "@step-league/core";
+import { trailAt } from "./trail";
 
 export type Standing = BoardUnit["section"] | "champion" | "waiting";
 
@@ -30,6 +31,10 @@ function daysClimbed({ league, day }: Board, unit: BoardUnit): number {
   if (unit.outOnDay !== null) return unit.outOnDay - 1 + share(unit.lastDaySteps, unit.outOnDay);
   if (league.state === "finished") return day.dayIndex;
   return day.dayIndex - 1 + share(unit.steps, day.dayIndex);
+}
+
+export function cutLineOf({ today, days }: Climb): number | null {
+  return today === null ? null : trailAt(today / days).y;
 }
 
 export function climbOf(board: Board, viewerMembershipId: string | null): Climb {

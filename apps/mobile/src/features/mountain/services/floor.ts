@@ -1,4 +1,5 @@
-import { WORLD, type Point, type Size } from "./world";
+import { altitudesAt, type Frame } from "./camera";
+import { clamp, WORLD, type Point, type Size } from "./world";
 
 /** By its middle, in screen points from the world's origin. */
 export type Box = Point & Size;
@@ -11,7 +12,7 @@ const NEARBY: Point[] = Array.from({ length: (2 * REACH + 1) ** 2 }, (_, index) 
   y: Math.floor(index / (2 * REACH + 1)) - REACH,
 })).sort((a, b) => a.x ** 2 + 1.5 * a.y ** 2 - (b.x ** 2 + 1.5 * b.y ** 2));
 
-export function overlap(a: Box, b: Box): boolean {
+function overlap(a: Box, b: Box): boolean {
   const SLACK = 0.01;
   return (
     Math.abs(a.x - b.x) < (a.width + b.width) / 2 - SLACK &&
@@ -27,29 +28,35 @@ export interface Floor {
 }
 
 /** Hands out standing room at one scale, never the same room twice. */
-export function createFloor(scale: number, cell: number): Floor {
+export function createFloor(frame: Frame, scale: number): Floor {
   const taken: Box[] = [];
   const isFree = (box: Box): boolean => !taken.some((other) => overlap(box, other));
+  const limits = altitudesAt(frame, scale);
+  const inReach = ({ x, y, width, height }: Box): boolean =>
+    x - width / 2 >= WORLD.left * scale &&
+    x + width / 2 <= WORLD.right * scale &&
+    y - height / 2 >= limits.top * scale &&
+    y + height / 2 <= limits.bottom * scale;
+
   return {
     isFree,
     reserve: (box) => void taken.push(box),
-    take(wanted, { top = WORLD.top * scale, bottom = WORLD.bottom * scale }) {
-      const { width, height } = wanted;
+    take({ x, y, width, height }, { top = -Infinity, bottom = Infinity }) {
       const [highest, lowest] = [top + height / 2, bottom - height / 2];
-      const [west, east] = [WORLD.left * scale + width / 2, WORLD.right * scale - width / 2];
-      const startY = Math.max(highest, Math.min(lowest, wanted.y));
+      const startY = clamp(y, highest, lowest);
       const at = (step: Point): Box => ({
-        x: wanted.x + (step.x * cell) / 2,
-        y: startY + (step.y * cell) / 2,
+        x: x + (step.x * frame.cell) / 2,
+        y: startY + (step.y * frame.cell) / 2,
         width,
         height,
       });
-      const inside = ({ x, y }: Box): boolean =>
-        y >= highest && y <= Math.max(lowest, startY) && x >= west && x <= east;
-      // In a panel too small for its crowd, standing out of bounds is better than hiding someone.
-      const step =
-        NEARBY.find((one) => inside(at(one)) && isFree(at(one))) ?? NEARBY.find((one) => isFree(at(one)));
-      const box = at(step ?? { x: 0, y: 0 });
+      const nearest = (allowed: (box: Box) => boolean): Point | undefined =>
+        NEARBY.find((step) => {
+          const box = at(step);
+          return box.y >= highest && box.y <= lowest && allowed(box) && isFree(box);
+        });
+      // In a panel too small for its crowd, standing out of reach until the next zoom beats hiding someone.
+      const box = at(nearest(inReach) ?? nearest(() => true) ?? { x: 0, y: 0 });
       taken.push(box);
       return box;
     },

@@ -1,6 +1,6 @@
 import type { Frame } from "./camera";
 import type { Climb, Party, Standing } from "./climb";
-import { cellsOf, crowdsOf, headCount } from "./crowds";
+import { cellsOf, crowdsOf } from "./crowds";
 import { createFloor, type Box } from "./floor";
 import { TRAIL_LENGTH, trailAt } from "./trail";
 import { SUMMIT, type Point, type Size } from "./world";
@@ -56,8 +56,9 @@ interface Placed {
   box: Box;
 }
 
-function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean): Placed[] {
-  const floor = createFloor(scale, cell);
+function layOutLevel(climb: Climb, frame: Frame, scale: number): Placed[] {
+  const { cell, maxScale } = frame;
+  const floor = createFloor(frame, scale);
   const onTrail = (trailHeight: number): Point => {
     const { x, y } = trailAt(trailHeight);
     return { x: x * scale, y: y * scale };
@@ -71,7 +72,7 @@ function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean
   });
 
   // Nobody is ever nudged across the cut line: above it means safe.
-  const cutLine = climb.today === null ? null : onTrail(climb.today / climb.days).y;
+  const cutLine = frame.cutLine === null ? null : frame.cutLine * scale;
   const stand = (marker: Placed["marker"], standing: Standing): Placed => {
     const band =
       cutLine === null
@@ -85,12 +86,15 @@ function layOutLevel(climb: Climb, scale: number, cell: number, closest: boolean
     };
   };
 
-  const placed = crowdsOf(climb.parties, cell / scale, closest).flatMap(
+  const placed = crowdsOf(climb.parties, cell / scale, scale === maxScale).flatMap(
     ({ shown, folded, hidden, standing }) => {
       const faces = shown.map((party) => stand(partyMarker(party, folded, climb, cell), standing));
       if (hidden.length === 0) return faces;
       const count = {
-        key: `${hidden[0]?.unit.id} +${headCount(hidden)} of ${hidden.at(-1)?.unit.id}`,
+        key: `+${hidden
+          .map(({ unit }) => unit.id)
+          .sort()
+          .join()}`,
         subject: { kind: "crowd", parties: hidden, standing } as const,
         trailHeight: hidden[Math.floor(hidden.length / 2)]?.height ?? 0,
         width: cell,
@@ -126,7 +130,7 @@ export function layOut(climb: Climb, frame: Frame): Marker[] {
   const levels = frame.levels.map((scale) => {
     const byKey = new Map<string, Point>();
     const byParty = new Map<Party | undefined, Point>();
-    const placed = layOutLevel(climb, scale, frame.cell, scale === frame.maxScale);
+    const placed = layOutLevel(climb, frame, scale);
     for (const { marker, box } of placed) {
       const at = { x: box.x / scale, y: box.y / scale };
       byKey.set(marker.key, at);

@@ -1,71 +1,68 @@
 import { levelAt, withinBounds, type Frame, type Shot } from "./camera";
 import { FLAG_HEIGHT, partiesOf, type Marker } from "./markers";
 import { trailAt } from "./trail";
-import { clamp, SUMMIT, type Point } from "./world";
+import { clamp, SUMMIT, WORLD, type Point } from "./world";
 
-const OPENING_ZOOM = { min: 1.06, max: 1.5 };
+const OPENING_ZOOM = { min: 1.06, max: 1.3 };
 /** A panel this large shows the whole mountain well enough. */
 const LARGE_SCALE = 0.6;
-const ABOVE_FLAG = SUMMIT.y - FLAG_HEIGHT - 16;
+const ABOVE_FLAG = SUMMIT.y - FLAG_HEIGHT - 24;
 /** Screen points that keep the viewer's face clear of the buttons. */
 const BELOW_VIEWER = 110;
 
-function placeOf(frame: Frame, marker: Marker, scale: number): Point {
-  const home = trailAt(marker.trailHeight);
-  const spot = marker.spots[levelAt(frame, scale)] ?? { x: 0, y: 0 };
-  return { x: home.x + spot.x, y: home.y + spot.y };
-}
-
-function shotOf(frame: Frame, marker: Marker, scale: number): Shot {
-  return withinBounds(frame, { ...placeOf(frame, marker, scale), scale });
-}
-
-function viewerMarker(frame: Frame, markers: Marker[], scale: number): Marker | undefined {
+function shownAt(frame: Frame, markers: Marker[], scale: number): (Marker & Point)[] {
   const level = levelAt(frame, scale);
-  return markers.find(
-    ({ subject, spots }) => subject.kind === "party" && subject.party.hasViewer && spots[level]?.opacity,
-  );
+  return markers.flatMap((marker) => {
+    const [home, spot] = [trailAt(marker.trailHeight), marker.spots[level]];
+    return spot?.opacity ? { ...marker, x: home.x + spot.x, y: home.y + spot.y } : [];
+  });
 }
+
+const isViewer = ({ subject }: Marker): boolean => subject.kind === "party" && subject.party.hasViewer;
+const isStillIn = ({ subject }: Marker): boolean =>
+  partiesOf(subject).some((party) => party.standing !== "out");
 
 /** On the viewer, as close as still shows the summit above them. A spectator gets the whole mountain. */
 export function openingShot(frame: Frame, markers: Marker[]): Shot {
   const { minScale, height } = frame;
-  const own = viewerMarker(frame, markers, minScale);
-  if (!own || minScale >= LARGE_SCALE) return withinBounds(frame, { ...SUMMIT, scale: minScale });
-  const climbLeft = Math.max(1, placeOf(frame, own, minScale).y - ABOVE_FLAG);
-  const scale = clamp(
-    (height - BELOW_VIEWER) / climbLeft,
-    minScale * OPENING_ZOOM.min,
-    minScale * OPENING_ZOOM.max,
+  const viewer = shownAt(frame, markers, minScale).find(isViewer);
+  const closer = viewer !== undefined && minScale < LARGE_SCALE;
+  const scale = closer
+    ? clamp(
+        (height - BELOW_VIEWER) / Math.max(1, viewer.y - ABOVE_FLAG),
+        minScale * OPENING_ZOOM.min,
+        minScale * OPENING_ZOOM.max,
+      )
+    : minScale;
+
+  const shown = shownAt(frame, markers, scale);
+  const own = shown.filter(isViewer);
+  // The camera tilts just enough to take in each of these, and the viewer has the last word.
+  const y = [...shown.filter(isStillIn), ...own].reduce(
+    (middle, marker) => {
+      const leeway = (height - marker.height) / 2 / scale;
+      return clamp(middle, marker.y - leeway, marker.y + leeway);
+    },
+    closer ? ABOVE_FLAG + height / 2 / scale : WORLD.bottom - height / 2 / scale,
   );
-  const { x, y } = placeOf(frame, viewerMarker(frame, markers, scale) ?? own, scale);
-  return withinBounds(frame, {
-    x,
-    y: Math.max(ABOVE_FLAG + height / 2 / scale, y - (height / 2 - BELOW_VIEWER / 2) / scale),
-    scale,
-  });
+  return withinBounds(frame, { x: own[0]?.x ?? SUMMIT.x, y, scale });
 }
 
 /** Centred on the viewer, and never from so far that they are one dot among many. */
 export function viewerShot(frame: Frame, markers: Marker[], current: number): Shot {
   const scale = clamp(current, frame.minScale * frame.zoomStep, frame.maxScale);
-  const own = viewerMarker(frame, markers, scale);
-  return own ? shotOf(frame, own, scale) : openingShot(frame, markers);
+  const { x, y } = shownAt(frame, markers, scale).find(isViewer) ?? SUMMIT;
+  return withinBounds(frame, { x, y, scale });
 }
 
 /** The next level at which a count gives up some of the faces that it stands for. */
-export function shotOpening(frame: Frame, markers: Marker[], count: Marker, scale: number): Shot {
+export function shotInside(frame: Frame, markers: Marker[], count: Marker, current: number): Shot {
   const inside = partiesOf(count.subject);
   const faces = markers.filter(
-    (one) => one !== count && one.subject.kind === "party" && inside.includes(one.subject.party),
+    ({ key, subject }) => key !== count.key && subject.kind === "party" && inside.includes(subject.party),
   );
-  const from = levelAt(frame, scale);
-  const level = frame.levels.findIndex(
-    (_, one) => one > from && faces.some(({ spots }) => spots[one]?.opacity),
-  );
-  return shotOf(
-    frame,
-    faces.find(({ spots }) => spots[level]?.opacity) ?? count,
-    frame.levels[level] ?? frame.maxScale,
-  );
+  const scale =
+    frame.levels.find((one) => one > current && shownAt(frame, faces, one).length > 0) ?? frame.maxScale;
+  const { x, y } = shownAt(frame, faces, scale)[0] ?? trailAt(count.trailHeight);
+  return withinBounds(frame, { x, y, scale });
 }
