@@ -1,0 +1,29 @@
+import { at } from "./files";
+
+/** Lines kept as one string, which takes a fraction of an array's memory and can be searched in one pass. */
+export class TextColumn {
+  private readonly starts: Int32Array;
+
+  constructor(
+    private readonly text: string,
+    count: number,
+  ) {
+    this.starts = new Int32Array(count + 1);
+    for (let row = 1; row < count; row++) this.starts[row] = text.indexOf("\n", at(this.starts, row - 1)) + 1;
+    this.starts[count] = text.length + 1;
+  }
+
+  line(row: number): string {
+    return this.text.slice(at(this.starts, row), at(this.starts, row + 1) - 1);
+  }
+
+  /** Calls `found` at each occurrence of `needle`, with its row and the characters on either side. */
+  forEachMatch(needle: string, found: (row: number, before: string, after: string) => void): void {
+    const { text, starts } = this;
+    let row = 0;
+    for (let offset = text.indexOf(needle); offset !== -1; offset = text.indexOf(needle, offset + 1)) {
+      while (at(starts, row + 1) <= offset) row++;
+      found(row, text[offset - 1] ?? "\n", text[offset + needle.length] ?? "\n");
+    }
+  }
+}

@@ -1,0 +1,65 @@
+import type { LatLng } from "@step-league/core";
+import { at, type RoadColumns } from "../../apps/server/src/features/journey/atlas/files";
+import {
+  boxAround,
+  closestApproach,
+  indexLines,
+} from "../../apps/server/src/features/journey/atlas/geometry";
+import type { Land } from "../../apps/server/src/features/journey/atlas/land";
+import { joinRoads, type Road } from "./junctions";
+import { simplified, toColumns } from "./lines";
+import { readShapes, type Sources } from "./sources";
+
+const TOLERANCE_METERS = 60;
+const GRID_UNITS = 5;
+const SAME_ROAD_METERS = 1_500;
+const SAME_ROAD_SHARE = 0.8;
+
+async function readRoads(sources: Sources, layer: string): Promise<Road[]> {
+  return (await readShapes(sources, layer))
+    .filter(
+      ({ attributes }) =>
+        !/Ferry|Winter|Closed|U\/C/.test(`${attributes.featurecla} ${attributes.type} ${attributes.class}`),
+    )
+    .flatMap(({ lines, attributes }) =>
+      lines.map((line) => ({
+        points: simplified(line, TOLERANCE_METERS, GRID_UNITS),
+        rank: Number(attributes.scalerank),
+      })),
+    )
+    .filter(({ points }) => points.length > 1);
+}
+
+/** North America has a finer layer of its own. The world layer keeps the roads that the finer one lacks. */
+function withoutDoubles(world: Road[], finer: Road[]): Road[] {
+  const index = indexLines(toColumns(finer.map(({ points }) => points)));
+  const isCovered = (point: LatLng): boolean =>
+    index
+      .search(...boxAround([point], SAME_ROAD_METERS))
+      .some((road) => closestApproach(at(finer, road).points, point).gapMeters <= SAME_ROAD_METERS);
+  return world.filter(({ points }) => points.filter(isCovered).length < points.length * SAME_ROAD_SHARE);
+}
+
+export async function buildRoads(sources: Sources, land: Land): Promise<RoadColumns> {
+  const world = await readRoads(sources, "cultural/ne_10m_roads");
+  const northAmerica = await readRoads(sources, "cultural/ne_10m_roads_north_america");
+  const roads = joinRoads([...withoutDoubles(world, northAmerica), ...northAmerica], land);
+
+  const junctions = new Map<string, number>();
+  function junctionAt({ lat, lng }: LatLng): number {
+    const key = `${lat},${lng}`;
+    const junction = junctions.get(key) ?? junctions.size;
+    junctions.set(key, junction);
+    return junction;
+  }
+  const ends = roads.map(({ points }) => ({
+    from: junctionAt(at(points, 0)),
+    to: junctionAt(at(points, points.length - 1)),
+  }));
+  return {
+    ...toColumns(roads.map(({ points }) => points)),
+    from: Int32Array.from(ends, ({ from }) => from),
+    to: Int32Array.from(ends, ({ to }) => to),
+    ranks: Uint8Array.from(roads, ({ rank }) => rank),
+  };
+}
