@@ -1,4 +1,4 @@
-import type { League, Sku, StepSource, StoreName, Verdict } from "@step-league/core";
+import type { League, RouteStop, Sku, StepSource, StoreName, Verdict } from "@step-league/core";
 
 // Ids are text, dates are YYYY-MM-DD and instants are epoch milliseconds, on both engines.
 
@@ -115,6 +115,25 @@ export interface WalletRow {
   supplyDrops: number;
 }
 
+export interface JourneyRow {
+  id: string;
+  userId: string;
+  /** Counts the user's journeys from 1. */
+  number: number;
+  startName: string;
+  destName: string;
+  destLat: number;
+  destLng: number;
+  routePolyline: string;
+  routeMeters: number;
+  approximate: 0 | 1;
+  startDate: string;
+  startStepsBaseline: number;
+  bonusMeters: number;
+  startedAt: number;
+  abandonedAt: number | null;
+}
+
 export interface Tables {
   users: UserRow;
   photos: { id: string; userId: string; image: Buffer };
@@ -140,4 +159,6 @@ export interface Tables {
   wallets: WalletRow;
   /** `walks` is JSON: a plan is only ever read and written whole. */
   walkPlans: { id: string; userId: string; date: string; walks: string };
+  journeys: JourneyRow;
+  stops: RouteStop & { id: string; journeyId: string };
 }

@@ -7,6 +7,8 @@ import { homeRoutes } from "./home/home.routes";
 import { leagueRoutes } from "./leagues/leagues.routes";
 import { lobbyRoutes } from "./lobby/lobby.routes";
 import { planRoutes } from "./plans/plans.routes";
+import { journeyRoutes } from "./journey/journey.routes";
+import { mapRoutes } from "./journey/map.routes";
 import { profileRoutes } from "./profile/profile.routes";
 import { resultRoutes } from "./results/results.routes";
 import { stepRoutes } from "./steps/steps.routes";
@@ -25,4 +27,6 @@ export const FEATURES: Feature[] = [
   storeRoutes,
   planRoutes,
   accountRoutes,
+  journeyRoutes,
+  mapRoutes,
 ];

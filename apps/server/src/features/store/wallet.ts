@@ -54,14 +54,31 @@ export async function takeFromWallet(trx: Trx, userId: string, goods: Goods, now
     .execute();
 }
 
-export async function spendCredit(trx: Trx, userId: string): Promise<void> {
+async function spendOne(
+  trx: Trx,
+  userId: string,
+  balance: "leagueProCredits" | "supplyDrops",
+  refuse: () => Refusal,
+): Promise<void> {
   await trx
     .updateTable("wallets")
-    .set("leagueProCredits", (value) => value("leagueProCredits", "-", 1))
+    .set(balance, (value) => value(balance, "-", 1))
     .where("userId", "=", userId)
-    .where("leagueProCredits", ">", 0)
+    .where(balance, ">", 0)
     .returning("userId")
-    .executeTakeFirstOrThrow(
-      () => new Refusal("PRO_REQUIRED", "Teams, more than 20 players and more than 1 pass need League Pro."),
-    );
+    .executeTakeFirstOrThrow(refuse);
+}
+
+export function spendCredit(trx: Trx, userId: string): Promise<void> {
+  const message = "Teams, more than 20 players and more than 1 pass need League Pro.";
+  return spendOne(trx, userId, "leagueProCredits", () => new Refusal("PRO_REQUIRED", message));
+}
+
+export function spendSupplyDrop(trx: Trx, userId: string): Promise<void> {
+  return spendOne(
+    trx,
+    userId,
+    "supplyDrops",
+    () => new Refusal("NO_SUPPLY_DROPS", "You have no Supply Drops left."),
+  );
 }

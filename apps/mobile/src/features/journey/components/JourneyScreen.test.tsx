@@ -1,0 +1,175 @@
+import * as Mapbox from "@rnmapbox/maps";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import * as Location from "expo-location";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { syncSteps } from "@/features/steps/services/syncSteps";
+import { api } from "@/shared/api/client";
+import { queryClient } from "@/shared/api/queryClient";
+import { toast } from "@/shared/components/feedback/toast";
+import { useSyncStore } from "@/state/sync.store";
+import "react-native-gesture-handler/jestSetup";
+import { JourneyScreen } from "./JourneyScreen";
+
+jest.mock("expo-router", () => ({ router: { push: jest.fn() }, useFocusEffect: jest.fn() }));
+jest.mock("@/shared/api/client", () => ({ api: { get: jest.fn(), post: jest.fn() } }));
+jest.mock("@/features/steps/services/syncSteps", () => ({ syncSteps: jest.fn() }));
+jest.mock("expo-location", () => ({
+  Accuracy: { Lowest: 1 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 51.63217, longitude: -0.87654 } })),
+}));
+jest.mock("@rnmapbox/maps", () => require("../../../../test/fakes/mapbox"));
+
+const SOUTH = { name: "Southtown", area: "Sample", lat: 10, lng: 20 };
+const NORTH = { name: "Northtown", area: "Sample", lat: 10.5, lng: 20 };
+const ROUTE = {
+  destName: NORTH.name,
+  routeMeters: 55_600,
+  routePolyline: "_c`|@_gayB_t`B?",
+  approximate: false,
+  stops: [],
+};
+const JOURNEY = {
+  ...ROUTE,
+  id: "j1",
+  startName: SOUTH.name,
+  startDate: "2027-02-01",
+  travelledMeters: 13_900,
+  state: "active",
+};
+
+async function open({ journey = null, token = "" } = {}) {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
+  const picks = [SOUTH, NORTH];
+  api.get.mockImplementation(async (url) => {
+    if (url === "/journeys/current") return { journey };
+    if (url === "/entitlements") return { supplyDrops: 3 };
+    return { land: "", mainRoads: "", otherRoads: "", places: [] };
+  });
+  api.post.mockImplementation(async (url) => {
+    if (url === "/places/pick") return { place: picks.shift() };
+    return url === "/journeys/preview" ? ROUTE : JOURNEY;
+  });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <JourneyScreen />
+    </QueryClientProvider>,
+  );
+  fireEvent(await screen.findByTestId("journey-map"), "layout", {
+    nativeEvent: { layout: { width: 350, height: 400 } },
+  });
+  await act(async () => {});
+}
+
+async function pickBothEnds() {
+  for (const row of ["From Southtown", "To Northtown"]) {
+    await act(async () => fireGestureHandler(getByGestureTestId("map-tap"), [{ x: 175, y: 200 }]));
+    await screen.findByText(row);
+  }
+  await screen.findByText("55.6 km by road");
+}
+
+const posts = (url) => api.post.mock.calls.filter(([called]) => called === url);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  queryClient.setDefaultOptions({
+    queries: { gcTime: Infinity, retry: false },
+    mutations: { gcTime: Infinity },
+  });
+  syncSteps.mockResolvedValue({ upToDate: true, today: { date: "2027-02-01", steps: 3_000 } });
+  useSyncStore.setState({ report: null });
+});
+afterEach(() => queryClient.clear());
+
+test("without a token the map is our own, and a journey starts on the step date once steps are sent", async () => {
+  let finishSync;
+  syncSteps.mockReturnValueOnce(new Promise((resolve) => (finishSync = resolve)));
+  await open();
+  await pickBothEnds();
+  fireEvent.press(screen.getByLabelText("Start journey"));
+  await waitFor(() => expect(syncSteps).toHaveBeenCalled());
+  expect(posts("/journeys")).toEqual([]);
+
+  finishSync({ upToDate: true, today: { date: "2027-02-02", steps: 3_000 } });
+  await screen.findByText("13.9 km");
+  expect(posts("/journeys")[0][1]).toEqual({
+    from: { lat: 10, lng: 20 },
+    to: { lat: 10.5, lng: 20 },
+    date: "2027-02-02",
+  });
+  expect(syncSteps).toHaveBeenLastCalledWith({ since: "2027-02-01" });
+  expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+});
+
+test("no journey starts while today's steps are still on the phone", async () => {
+  const complaint = jest.spyOn(toast, "error");
+  syncSteps.mockResolvedValue({ upToDate: false, today: { date: "2027-02-01", steps: 3_000 } });
+  useSyncStore.setState({ report: { retryInMs: 5_000 } });
+  await open();
+  await pickBothEnds();
+  fireEvent.press(screen.getByLabelText("Start journey"));
+  await waitFor(() => expect(complaint).toHaveBeenCalledWith(expect.stringContaining("Today's steps")));
+  expect(posts("/journeys")).toEqual([]);
+});
+
+test("pressing again after a lost answer repeats the same spend, and the next drop is a new one", async () => {
+  await open({ journey: JOURNEY });
+  api.post.mockRejectedValueOnce(new Error("lost"));
+  for (const count of [1, 2, 3]) {
+    fireEvent.press(await screen.findByRole("button", { name: /3 left/, disabled: false }));
+    await waitFor(() => expect(api.post).toHaveBeenCalledTimes(count));
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  }
+  const [first, retry, next] = api.post.mock.calls.map((call) => call[3].idempotencyKey);
+  expect(retry).toBe(first);
+  expect(next).not.toBe(first);
+});
+
+test("with a token Mapbox shows the route and the backpacker, with telemetry off", async () => {
+  await open({ journey: JOURNEY, token: "pk.sample" });
+  expect(Mapbox.setAccessToken).toHaveBeenCalledWith("pk.sample");
+  expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  const lines = screen.getAllByTestId("ShapeSource").map(({ props }) => props.shape.coordinates.flat());
+  expect(lines).toEqual([
+    [20, expect.closeTo(10.125), 20, 10.5],
+    [20, 10, 20, expect.closeTo(10.125)],
+  ]);
+  expect(screen.getAllByTestId("MarkerView").at(-1).props.coordinate).toEqual([20, expect.closeTo(10.125)]);
+  expect(api.get.mock.calls.filter(([url]) => url.startsWith("/map"))).toEqual([]);
+});
+
+test("a tap on Mapbox picks a place from our server", async () => {
+  await open({ token: "pk.sample" });
+  fireEvent(screen.getByTestId("MapView"), "press", { geometry: { coordinates: [380, 10] } });
+  await screen.findByText("From Southtown");
+  expect(posts("/places/pick")[0][1]).toEqual({
+    at: { lat: 10, lng: 20 },
+    withinMeters: expect.closeTo(6_617, -1),
+  });
+});
+
+test("Mapbox is centred on a rounded position, the same for a whole district", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  await open({ token: "pk.sample" });
+  Mapbox.setCamera.mockClear();
+  for (const count of [1, 2]) {
+    fireEvent.press(await screen.findByRole("button", { name: "Centre the map near me", disabled: false }));
+    await waitFor(() => expect(Mapbox.setCamera).toHaveBeenCalledTimes(count));
+    Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords: { latitude: 51.3, longitude: -1.2 } });
+  }
+  const [[here], [nearby]] = Mapbox.setCamera.mock.calls;
+  expect(here.centerCoordinate[1]).toBeCloseTo(51.5, 1);
+  expect(nearby).toEqual(here);
+  expect(api.post).not.toHaveBeenCalled();
+});
+
+test("with location denied, the user is pointed to the search", async () => {
+  const hint = jest.spyOn(toast, "info");
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  await open();
+  fireEvent.press(screen.getByLabelText("Centre the map near me"));
+  await waitFor(() => expect(hint).toHaveBeenCalledWith(expect.stringContaining("Search for a start")));
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+});

@@ -1,0 +1,1 @@
+export { OwnMap as MapView } from "./OwnMap";

@@ -1,0 +1,108 @@
+import {
+  Camera,
+  LineLayer,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+  StyleURL,
+} from "@rnmapbox/maps";
+import { toLatLng, type LatLng } from "@step-league/core";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { colors } from "@/shared/theme/tokens";
+import { framing, tapAt } from "../../services/camera";
+import type { SizedMapProps } from "../../types/map";
+import { MapPin } from "./MapPin";
+import { ZoomButtons } from "./ZoomButtons";
+
+/** At zoom 0 Mapbox draws the world this wide. */
+const WORLD_POINTS = 512;
+
+const positionOf = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
+
+function Line({ id, path, color }: { id: string; path: LatLng[]; color: string }): ReactElement | null {
+  if (path.length < 2) return null;
+  return (
+    <ShapeSource id={id} shape={{ type: "LineString", coordinates: path.map(positionOf) }}>
+      <LineLayer
+        id={`${id}-line`}
+        style={{ lineColor: color, lineWidth: 4, lineCap: "round", lineJoin: "round" }}
+      />
+    </ShapeSource>
+  );
+}
+
+/** Mapbox draws the ground and nothing else: no search, no directions, and no use of the user's position. */
+export function MapboxMap({
+  token,
+  frame,
+  size,
+  walked,
+  ahead,
+  pins,
+  onTap,
+}: SizedMapProps & { token: string }): ReactElement | null {
+  const [ready, setReady] = useState(false);
+  const camera = useRef<Camera>(null);
+  const view = useRef<MapView>(null);
+  const stop = useMemo(() => {
+    const framed = framing(frame, size);
+    return {
+      centerCoordinate: positionOf(toLatLng(framed)),
+      zoomLevel: Math.log2(framed.scale / WORLD_POINTS),
+      animationDuration: 0,
+    };
+  }, [frame, size]);
+
+  useEffect(() => {
+    // Android turns telemetry off through a map view of its own, which needs the token first.
+    void setAccessToken(token).then(() => {
+      setTelemetryEnabled(false);
+      setReady(true);
+    });
+  }, [token]);
+  useEffect(() => camera.current?.setCamera(stop), [stop]);
+
+  const zoomLevel = async (): Promise<number> => (await view.current?.getZoom()) ?? stop.zoomLevel;
+
+  if (!ready) return null;
+  return (
+    <>
+      <MapView
+        ref={view}
+        style={{ flex: 1 }}
+        styleURL={StyleURL.Dark}
+        projection="mercator"
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        // Mapbox's own credit must stay in view, and ours runs along the bottom edge.
+        logoPosition={{ left: 8, bottom: 24 }}
+        attributionPosition={{ left: 96, bottom: 24 }}
+        onPress={async ({
+          geometry: {
+            coordinates: [lng = 0, lat = 0],
+          },
+        }) =>
+          // The world repeats sideways, and a tap on a copy is a whole turn out.
+          onTap(
+            tapAt({ lat, lng: lng - 360 * Math.round(lng / 360) }, WORLD_POINTS * 2 ** (await zoomLevel())),
+          )
+        }
+      >
+        <Camera ref={camera} defaultSettings={stop} />
+        <Line id="ahead" path={ahead} color={colors.accent} />
+        <Line id="walked" path={walked} color={colors.brand} />
+        {pins.map((pin, index) => (
+          <MarkerView key={index} coordinate={positionOf(pin.at)} allowOverlap pointerEvents="none">
+            <MapPin pin={pin} />
+          </MarkerView>
+        ))}
+      </MapView>
+      <ZoomButtons
+        onZoom={async (factor) => camera.current?.zoomTo((await zoomLevel()) + Math.log2(factor), 0)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LatLng, PlacePick } from "@step-league/core";
+import type { Size } from "../services/camera";
+
+export interface Pin {
+  kind: "start" | "stop" | "reached" | "destination" | "backpacker";
+  at: LatLng;
+  name?: string;
+  facesWest?: boolean;
+}
+
+/** What Journey asks of a map, whoever draws it. */
+export interface MapProps {
+  /** The map moves to show these points whenever it gets a new list. An empty one means the world. */
+  frame: LatLng[];
+  walked: LatLng[];
+  ahead: LatLng[];
+  pins: Pin[];
+  /** Given the point tapped, and how much ground a finger covers there. */
+  onTap: (tap: PlacePick) => void;
+}
+
+export type SizedMapProps = MapProps & { size: Size };

@@ -1,0 +1,71 @@
+import {
+  currentJourneySchema,
+  journeyParamsSchema,
+  journeySchema,
+  newJourneySchema,
+  routePreviewSchema,
+  routeRequestSchema,
+} from "@step-league/core";
+import type { App, Context } from "../../context";
+import { actOnce } from "../../http/act";
+import { createLimit } from "../../http/limits";
+import { MINUTE_MS } from "../../lib/time";
+import { loadAtlas } from "./atlas/atlas";
+import { abandonJourney, currentJourney, startJourney, takeSupplyDrop } from "./journey.service";
+import { planRoute } from "./planRoute";
+
+const response = { 200: journeySchema };
+
+export function journeyRoutes(app: App, context: Context): void {
+  const limitRoutes = createLimit(app, context, {
+    per: "account",
+    max: 60,
+    windowMs: MINUTE_MS,
+    cause: "Too many routes.",
+  });
+
+  app.post(
+    "/journeys/preview",
+    {
+      onRequest: (request) => limitRoutes(request),
+      schema: {
+        summary: "The road route between two points, with its stops",
+        body: routeRequestSchema,
+        response: { 200: routePreviewSchema },
+      },
+    },
+    async (request) => planRoute(await loadAtlas(), request.body),
+  );
+
+  app.post(
+    "/journeys",
+    {
+      onRequest: (request) => limitRoutes(request),
+      schema: { summary: "Start a journey", body: newJourneySchema, response },
+    },
+    async (request) => {
+      const atlas = await loadAtlas();
+      return actOnce(context, request, (act) => startJourney(act, atlas, request.body));
+    },
+  );
+
+  app.get(
+    "/journeys/current",
+    {
+      schema: { summary: "The journey under way, or just finished", response: { 200: currentJourneySchema } },
+    },
+    async (request) => ({ journey: await currentJourney(context.db, request.user.id) }),
+  );
+
+  app.post(
+    "/journeys/:id/supply-drop",
+    { schema: { summary: "Spend a Supply Drop", params: journeyParamsSchema, response } },
+    (request) => actOnce(context, request, (act) => takeSupplyDrop(act, request.params.id)),
+  );
+
+  app.post(
+    "/journeys/:id/abandon",
+    { schema: { summary: "Give up a journey", params: journeyParamsSchema, response } },
+    (request) => actOnce(context, request, (act) => abandonJourney(act, request.params.id)),
+  );
+}
