@@ -19,5 +19,9 @@ export function postgresDialect(url: string, clientName = "step-league"): Dialec
   const ignore = (): void => undefined;
   pool.on("error", ignore);
   pool.on("connect", (client) => client.on("error", ignore));
+  // A `begin` that timed out may still arrive, and the next caller's write would then never be committed.
+  pool.on("release", (_error, client) => {
+    if ("readyForQuery" in client && !client.readyForQuery) void (client as unknown as pg.Client).end();
+  });
   return new PostgresDialect({ pool });
 }

@@ -23,8 +23,10 @@ async function reencode(upload: Buffer): Promise<Buffer> {
     if (!PHOTO_SIGNATURE.test(upload.toString("latin1", 0, 12))) throw new Error("Not a photo");
     const image = sharp(upload, { limitInputPixels: false });
     // Only the header is read, so a small file that claims a vast picture costs nothing.
-    const { width, height } = await image.metadata();
-    if (width * height > MAX_MEGAPIXELS * 1024 * 1024) throw tooLarge(`${MAX_MEGAPIXELS} megapixels`);
+    const { width, height, depth } = await image.metadata();
+    // At 16 bits a pixel takes twice the memory.
+    const megapixels = depth === "uchar" ? MAX_MEGAPIXELS : MAX_MEGAPIXELS / 2;
+    if (width * height > megapixels * 1024 * 1024) throw tooLarge(`${megapixels} megapixels`);
     return await image
       .autoOrient()
       .resize(STORED_SIDE, STORED_SIDE)
