@@ -1,0 +1,101 @@
+import type { Page } from "playwright-core";
+import { expect, test } from "vitest";
+import { boardOf, playDay, signInAll, startedWith, walk } from "../apps/server/test/leagues";
+import { ok, see, seriousAccessProblems, startApp } from "./support/app";
+
+const tap = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).last().click();
+const toggle = (page: Page, name: RegExp) => page.getByRole("switch", { name });
+const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test("Settings changes the name, the live page and the notifications, and signs out", async () => {
+  const { server, open } = await startApp();
+  const [ana, ben] = await signInAll(server, "Ana", "Ben");
+  const { code } = await startedWith([ana, ben]);
+  const liveNames = async () =>
+    (await ok(server.guest.get(`/live/${code}`))).board.units.map(({ name }) => name);
+  const page = await open("/settings", { as: ana, reducedMotion: "reduce" });
+  await see(page, "ana@example.com");
+  expect(await seriousAccessProblems(page)).toEqual([]);
+
+  await tap(page, /Change your name/);
+  await page.getByRole("textbox").fill("Ana María");
+  await tap(page, "Save");
+  await expect.poll(liveNames).toEqual(["Ana María", "Ben"]);
+  await toggle(page, /Hide me/).click();
+  await expect.poll(liveNames).toEqual(["Player 1", "Ben"]);
+
+  await toggle(page, /Walk reminders/).click();
+  await page.reload();
+  await expect.poll(() => toggle(page, /Walk reminders/).isChecked()).toBe(false);
+  expect(await toggle(page, /Evening warning/).isChecked()).toBe(true);
+
+  await tap(page, "Sign out");
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await page.waitForURL("**/sign-in");
+  expect((await ana.get("/me")).status).toBe(401);
+});
+
+test("the host deletes their account in mid-league, and it plays to its end with Former player", async () => {
+  const { server, open } = await startApp();
+  const [ana, ben, cy] = await signInAll(server, "Anastasia", "Ben", "Cy");
+  const league = await startedWith([ana, ben, cy], { durationDays: 3, startGoal: 5000, dailyIncrement: 0 });
+  await playDay(server, league, 1, [
+    [ana, 9000],
+    [ben, 6000],
+    [cy, 5000],
+  ]);
+  await walk(ana, "2027-02-02", 5000);
+
+  const page = await open("/settings", { as: ana, reducedMotion: "reduce" });
+  await tap(page, "Delete account");
+  await see(page, "A store subscription continues");
+  expect(await seriousAccessProblems(page)).toEqual([]);
+  await tap(page, "Cancel");
+  expect((await ana.get("/me")).status).toBe(200);
+
+  // The first reply is lost, so the app's retry meets an account that is already gone.
+  let lost = false;
+  await page.route("**/me", async (route) => {
+    if (lost || route.request().method() !== "DELETE") return route.continue();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await tap(page, "Delete account");
+  await tap(page, "Delete for good");
+  await see(page, "Your account is deleted.");
+  await page.waitForURL("**/sign-in");
+  expect(await stored(page)).not.toMatch(new RegExp(`anastasia|${ana.user.id}|${ana.token}`, "i"));
+
+  await playDay(server, league, 2, [
+    [ben, 6000],
+    [cy, 5000],
+  ]);
+  await playDay(server, league, 3, [
+    [ben, 6000],
+    [cy, 5000],
+  ]);
+  const board = await boardOf(ben, league);
+  expect(board.league).toMatchObject({ state: "finished", hostId: ben.user.id });
+  expect(board.units[2]).toMatchObject({ name: "Former player", outOnDay: 3, totalSteps: 14_000 });
+  const champion = await open(`/league/${league.id}/champion`, { as: ben, reducedMotion: "reduce" });
+  await see(champion, "Former player");
+  expect(await champion.content()).not.toContain("Anastasia");
+});
+
+test("the privacy page needs no account", async () => {
+  const { open } = await startApp();
+  const page = await open("/privacy", { reducedMotion: "reduce" });
+  await see(page, /reads step counts from Apple Health or Health Connect/);
+  expect(await seriousAccessProblems(page)).toEqual([]);
+});
+
+test("a screen whose code fails to load offers a retry, which brings it back", async () => {
+  const { open } = await startApp();
+  const page = await open("/sign-in");
+  await page.route("**/privacy-*.js", (route) => route.abort(), { times: 1 });
+  await page.goto("/privacy");
+  await see(page, "Something went wrong");
+  await tap(page, "Try again");
+  await see(page, "What is stored, and who sees it");
+});

@@ -1,0 +1,107 @@
+import type { Page } from "playwright-core";
+import { expect, test } from "vitest";
+import { boardOf, buy, create, signInAll, startedWith } from "../apps/server/test/leagues";
+import { ok, see, seeNo, seriousAccessProblems, startApp } from "./support/app";
+
+const tap = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).click();
+const owned = (user) => ok(user.get("/entitlements"));
+
+const PRODUCTS = [
+  [/Buy League Pro/, "You have 1 credit"],
+  [/Monthly: \$6.99 a month/, "Active until Mon 1 Mar 2027"],
+  [/Yearly: \$49.99 a year/, "Active until Wed 1 Mar 2028"],
+  [/Buy 3 drops/, "You have 3 drops"],
+] as const;
+const ONE_OF_EACH = { leagueProCredits: 1, hostProUntil: "2028-03-01T08:00:00.000Z", supplyDrops: 3 };
+
+test("each product can be bought and restored, and Restore never grants twice", async () => {
+  const { server, open } = await startApp();
+  const ana = await server.signIn("Ana");
+  const page = await open("/store", { as: ana, reducedMotion: "reduce" });
+  await see(page, "Test store");
+  await see(page, /Renews each month or year/);
+  await tap(page, /Restore/);
+  await see(page, /Nothing more to restore/);
+
+  for (const [button, result] of PRODUCTS) {
+    await tap(page, button);
+    await see(page, result);
+  }
+  expect(await owned(ana)).toEqual(ONE_OF_EACH);
+
+  // As after going back to a backup from before the purchases.
+  await server.db.deleteFrom("purchases").execute();
+  await server.db.deleteFrom("wallets").execute();
+  await tap(page, /Restore/);
+  await see(page, "Purchases restored.");
+  expect(await owned(ana)).toEqual(ONE_OF_EACH);
+
+  await create(ana, { mode: "team" });
+  await seeNo(page, "Purchases restored.");
+  await tap(page, /Restore/);
+  await see(page, "Purchases restored.");
+  expect(await owned(ana)).toEqual(ONE_OF_EACH);
+  await seeNo(page, "Purchases restored.");
+  expect(await seriousAccessProblems(page)).toEqual([]);
+});
+
+test("the host picks a league for League Pro, keeps a credit, and spends it later", async () => {
+  const { server, open } = await startApp();
+  const [ana, ben] = await signInAll(server, "Ana", "Ben");
+  const running = await startedWith([ana, ben], { name: "Office" });
+  const lobby = await create(ana, { name: "Family" });
+  await startedWith([ben, ana], { name: "Not hers" });
+  const page = await open("/store", { as: ana, reducedMotion: "reduce" });
+
+  await tap(page, /Buy League Pro/);
+  await see(page, /2 more passes, usable from tomorrow/);
+  await seeNo(page, "Not hers");
+  expect(await seriousAccessProblems(page)).toEqual([]);
+  await tap(page, "Close");
+  expect((await owned(ana)).leagueProCredits).toBe(0);
+
+  await tap(page, /Buy League Pro/);
+  await tap(page, /Office/);
+  await see(page, "The league is now Pro.");
+  expect((await boardOf(ana, running)).league).toMatchObject({ isPro: true, passesPerPlayer: 3 });
+
+  await tap(page, /Buy League Pro/);
+  await seeNo(page, "Office");
+  await tap(page, /Keep it as a credit/);
+  await tap(page, "Use a credit");
+  await tap(page, /Family/);
+  await seeNo(page, "You have 1 credit");
+  expect((await boardOf(ana, lobby)).league).toMatchObject({ isPro: true, playerCap: 100 });
+});
+
+test("purchases that got no reply are sent again on the next opening, and grant once", async () => {
+  const { server, open } = await startApp();
+  const ana = await server.signIn("Ana");
+  const page = await open("/store", { as: ana });
+  await see(page, "Test store");
+  await page.route("**/purchases", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await tap(page, /Buy 3 drops/);
+  await see(page, /saved and not confirmed yet/);
+
+  const resent = page.waitForResponse("**/purchases");
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.reload();
+  expect((await resent).status()).toBe(200);
+  await see(page, "You have 3 drops");
+  expect((await owned(ana)).supplyDrops).toBe(3);
+});
+
+test("where the server refuses the test store, the Store says so and still shows what is owned", async () => {
+  const { server, open } = await startApp();
+  const ana = await server.signIn("Ana");
+  await buy(ana, "supply_drops_3");
+  server.context.config.billing = "stores";
+  const page = await open("/store", { as: ana, reducedMotion: "reduce" });
+  await see(page, "Purchases are unavailable");
+  await see(page, "You have 3 drops");
+  expect(await page.getByRole("button", { name: /Buy|Monthly|Yearly|Restore/ }).count()).toBe(0);
+  expect(await seriousAccessProblems(page)).toEqual([]);
+});
