@@ -9,11 +9,13 @@ import { Logo } from "./Logo";
 interface AuthLayoutProps {
   title: string;
   lead: string;
+  /** Between the form's card and its buttons. */
+  aside?: ReactNode;
   actions: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, lead, actions, children }: AuthLayoutProps): ReactElement {
+export function AuthLayout({ title, lead, aside, actions, children }: AuthLayoutProps): ReactElement {
   return (
     <Screen title={title} header={null} width="narrow">
       <View className="grow justify-center gap-6 py-6">
@@ -29,7 +31,10 @@ export function AuthLayout({ title, lead, actions, children }: AuthLayoutProps):
           </View>
         </Rise>
         <Rise order={1}>
-          <Card className="gap-4">{children}</Card>
+          <View className="gap-3">
+            <Card className="gap-4">{children}</Card>
+            {aside}
+          </View>
         </Rise>
         <Rise order={2}>
           <View className="gap-3">{actions}</View>

@@ -1,6 +1,7 @@
 import { requestCodeSchema } from "@step-league/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { OpenInAppButton } from "@/features/join/components/OpenInAppButton";
 import { hasCode } from "@/shared/api/ApiError";
 import { Notice } from "@/shared/components/feedback/Notice";
 import { Button } from "@/shared/components/ui/Button";
@@ -15,12 +16,12 @@ import { WatchSheet } from "./WatchSheet";
 
 interface EmailStepProps {
   initialEmail: string;
-  /** The visitor came by a join link. */
-  invited: boolean;
+  /** Set when the visitor came by a join link. */
+  inviteCode: string | undefined;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, invited, onSent }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, inviteCode, onSent }: EmailStepProps): ReactElement {
   const expired = useSession((session) => session.endedBy === "expired");
   const [watching, setWatching] = useState(false);
   // Asking again too soon is refused, but the code from before still works.
@@ -68,7 +69,11 @@ export function EmailStep({ initialEmail, invited, onSent }: EmailStepProps): Re
         </>
       }
     >
-      {invited && <Notice icon="ticket" message="You're invited to a league. Sign in to join it." />}
+      {inviteCode && (
+        <Notice icon="ticket" message="You're invited to a league. Sign in to join it.">
+          <OpenInAppButton code={inviteCode} />
+        </Notice>
+      )}
       {expired && <Notice message="You were signed out. Sign in again to carry on." />}
       <TextField
         {...form.field("email")}

@@ -17,7 +17,7 @@ export function SignInScreen(): ReactNode {
   return (
     <EmailStep
       initialEmail={email}
-      invited={Boolean(next?.startsWith("/join/"))}
+      inviteCode={/^\/join\/(\w+)$/.exec(next ?? "")?.[1]}
       onSent={(address) => {
         setEmail(address);
         setCodeSent(true);

@@ -4,6 +4,8 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { JoinSheet } from "@/features/join/components/JoinSheet";
+import { SyncStatus } from "@/features/steps/components/SyncStatus";
+import { syncSteps } from "@/features/steps/services/syncSteps";
 import { EmptyState } from "@/shared/components/feedback/EmptyState";
 import { QueryView } from "@/shared/components/feedback/QueryView";
 import { Skeleton } from "@/shared/components/feedback/Skeleton";
@@ -30,7 +32,12 @@ export function HomeScreen(): ReactElement {
   const hasNoLeagues = home.data?.leagues.length === 0;
 
   return (
-    <Screen title="Home" header={<HomeHeader today={today} />} width="wide" onRefresh={home.refetch}>
+    <Screen
+      title="Home"
+      header={<HomeHeader today={today} />}
+      width="wide"
+      onRefresh={() => syncSteps().then(() => home.refetch())}
+    >
       <View className="flex-row gap-2 lg:gap-4">
         {!hasNoLeagues && (
           <>
@@ -90,7 +97,14 @@ export function HomeScreen(): ReactElement {
           </EmptyState>
         }
       >
-        {({ leagues }) => <LeagueList leagues={leagues} />}
+        {({ leagues }) => (
+          <>
+            {leagues.some(({ league, me }) => league.state === "active" && me?.status === "in") && (
+              <SyncStatus />
+            )}
+            <LeagueList leagues={leagues} />
+          </>
+        )}
       </QueryView>
 
       {joinCode !== null && (

@@ -12,6 +12,7 @@ import { TextField } from "@/shared/components/ui/TextField";
 import { MODE_NAMES, unitSizeText } from "@/shared/format/modes";
 import type { Form } from "@/shared/hooks/useForm";
 import { NEW_UNIT, type Seat } from "../hooks/useJoin";
+import { OpenInAppButton } from "./OpenInAppButton";
 import { UnitChoices } from "./UnitChoices";
 
 export function InviteDetails({ invite, form }: { invite: Invite; form: Form<Seat> }): ReactElement {
@@ -53,6 +54,7 @@ export function InviteDetails({ invite, form }: { invite: Invite; form: Form<Sea
           onSubmitEditing={form.submit}
         />
       )}
+      <OpenInAppButton code={league.code} />
       <LeagueFacts league={league} />
       <RowGroup>
         <AnonymousSwitch />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { GoalChart } from "@/features/create/components/GoalChart";
 import { LeagueFacts } from "@/features/create/components/LeagueFacts";
+import { SyncStatus } from "@/features/steps/components/SyncStatus";
 import { Screen } from "@/shared/components/layout/Screen";
 import { Section } from "@/shared/components/layout/Section";
 import { Button } from "@/shared/components/ui/Button";
@@ -84,6 +85,7 @@ export function Lobby({
         <View className={`gap-4 ${twoColumns ? "w-[400px]" : "flex-1"}`}>
           <InviteCard league={league} />
           {!twoColumns && people}
+          {playing && <SyncStatus />}
           <Section title="The rules">
             <Card className="gap-4">
               <GoalChart curve={league} />

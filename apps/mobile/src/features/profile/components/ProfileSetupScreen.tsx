@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { signOut } from "@/features/auth/api/auth.api";
 import { AuthLayout } from "@/features/auth/components/AuthLayout";
+import { HealthAccessCard } from "@/features/steps/components/HealthAccessCard";
 import { Button } from "@/shared/components/ui/Button";
 import { routes, wantedRoute } from "@/shared/config/routes";
 import { useSession } from "@/state/session.store";
@@ -21,6 +22,7 @@ export function ProfileSetupScreen(): ReactNode {
     <AuthLayout
       title="Your profile"
       lead="A name and, if you like, a face for the mountain."
+      aside={<HealthAccessCard />}
       actions={
         <>
           <Button
