@@ -12,6 +12,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+jest.mock("expo-font", () => ({ isLoaded: () => true }));
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn(() => [{ timeZone: "Europe/London" }]) }));
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
