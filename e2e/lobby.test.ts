@@ -108,10 +108,15 @@ test("a team lobby goes from empty to Start with the host's tools", async () => 
   await press(page, "Not yet");
 
   await press(page, "Fill evenly");
-  await see(page, "7 players make 2 teams of 3 or 4.");
-  await press(page, "Fill teams");
   await see(team("Azules"), "3 of 10");
   await see(team("Reds"), "4 of 10");
+  await ok((await server.signIn("Jo")).post("/leagues/join", { code, unitId }));
+  await ok((await server.signIn("Kit")).post("/leagues/join", { code, unitId }));
+  await press(page, "Choose the number of teams");
+  await press(page, "Increase teams");
+  await see(page, "9 players make 3 teams of 3.");
+  await press(page, "Fill teams");
+  await see(team("Reds"), "3 of 10");
   await press(page, "Show QR code");
   await page.getByRole("img", { name: "QR code of the join link" }).waitFor();
   expect(await seriousAccessProblems(page)).toEqual([]);
@@ -128,13 +133,16 @@ test("a player starts a duo and leaves; the host shares the link and cancels", a
   const { server, open } = await startApp();
   const ana = await server.signIn("Ana");
   const { id, code } = await newLeague(ana, { mode: "duo" });
+  server.context.config.publicUrl = "https://league.example.com";
   const host = await open(`/league/${id}/lobby`, {
     as: ana,
     permissions: ["clipboard-read", "clipboard-write"],
   });
   await press(host, "Share invite");
   await see(host, "Copied.");
-  expect(await host.evaluate("navigator.clipboard.readText()")).toContain(`${server.url}/join/${code}`);
+  expect(await host.evaluate("navigator.clipboard.readText()")).toContain(
+    `https://league.example.com/join/${code}`,
+  );
 
   const ben = await open(`/join/${code}`, { as: await server.signIn("Ben") });
   await choose(ben, "Start a new duo");

@@ -60,7 +60,7 @@ test("a join link survives signing in, a reload and Profile setup", async () => 
   const league = await newLeague(await app.server.signIn("Ana"));
   const page = await app.open(`/join/${league.code.toLowerCase()}`);
 
-  await see(page, "You're invited to a league.");
+  await see(page, "You're invited.");
   await page.reload();
   await signInAs(page, app, "ben@example.com");
   await field(page, "Name").fill("Ben");

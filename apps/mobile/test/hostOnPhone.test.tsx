@@ -4,6 +4,8 @@ import { Share } from "react-native";
 import { queryClient } from "@/shared/api/queryClient";
 import { http } from "@/shared/api/transport";
 
+jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
+
 const user = {
   id: "u1",
   email: "ana@example.com",
@@ -53,10 +55,10 @@ const ANSWERS: Record<string, unknown> = {
   "get /leagues/l1/board": { league, day, openDays: [], units: [] },
 };
 
+const WAIT = { timeout: 20_000 };
 const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }, WAIT));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, WAIT), text);
-const WAIT = { timeout: 20_000 };
 
 afterAll(() => queryClient.clear());
 

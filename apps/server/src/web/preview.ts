@@ -31,6 +31,15 @@ export function withPreview(
   return page.replace(/<title>.*?<\/title>/s, () => head.join(""));
 }
 
+/** Tells the app what address to put in the links that it shares. */
+export function withPublicUrl(page: string, publicUrl: string | undefined): string {
+  if (!publicUrl) return page;
+  return page.replace(
+    "</head>",
+    () => `<meta name="public-url" content="${escapeHtml(publicUrl)}" /></head>`,
+  );
+}
+
 /** Chat apps keep a preview for days, so it says nothing that changes. */
 function describe(league: LeagueRow): string {
   const { durationDays, dailyIncrement } = league;

@@ -9,7 +9,7 @@ import { PAGE_HEADERS } from "../http/headers";
 import { notFound, Refusal } from "../http/refusal";
 import { HIDDEN } from "../http/schemas";
 import { appLinkRoutes } from "./appLinks.routes";
-import { withPreview } from "./preview";
+import { withPreview, withPublicUrl } from "./preview";
 
 /** Expo puts a digest of a file's content in its name. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
@@ -27,7 +27,7 @@ export async function serveWebApp(app: App, context: Context, webDir: string): P
   appLinkRoutes(app, context);
 
   function builtPage(): string {
-    if (page) return page;
+    if (page) return withPublicUrl(page, context.config.publicUrl);
     throw new Refusal("NOT_FOUND", "The web app is not built. Run npm run build, then start again.");
   }
 

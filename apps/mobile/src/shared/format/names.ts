@@ -1,5 +1,5 @@
-// A letter or digit with its accents, or else a flag or a whole emoji with its joiners and skin tones.
-const LETTER = /[\p{L}\p{N}]\p{M}*/u;
+const LETTER = /[\p{L}\p{N}]/u;
+// A flag, or a whole emoji with its joiners and skin tones.
 const SYMBOL = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\uFE0F\u{1F3FB}-\u{1F3FF}]|\u200D.)*/u;
 // Two letters of a joined or wide script would read as a word, or not fit.
 const PAIRS_WELL = /^[0-9A-Za-z\u00C0-\u052F\u1E00-\u1FFF]/;

@@ -11,7 +11,8 @@ body {
   outline-offset: 2px;
 }
 
-/* A field shows focus on its frame. */
-input:focus-visible {
+/* A field shows focus on its frame, and a sheet is no control. */
+input:focus-visible,
+[tabindex="-1"]:focus-visible {
   outline: none;
 }

@@ -70,9 +70,10 @@ export function EmailStep({ initialEmail, inviteCode, onSent }: EmailStepProps):
       }
     >
       {inviteCode && (
-        <Notice icon="ticket" message="You're invited to a league. Sign in to join it.">
+        <>
+          <Notice icon="ticket" message="You're invited. Sign in to join the league." />
           <OpenInAppButton code={inviteCode} />
-        </Notice>
+        </>
       )}
       {expired && <Notice message="You were signed out. Sign in again to carry on." />}
       <TextField

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/shared/components/ui/Button";
 import { ProgressBar } from "@/shared/components/ui/ProgressBar";
-import { serverUrl } from "@/shared/config/server";
+import { shareUrl } from "@/shared/config/server";
 import { formatNumber, plural } from "@/shared/format/numbers";
 import { shareText } from "@/shared/platform/share";
 import { useLeagueSource } from "../hooks/useLeagueSource";
@@ -75,7 +75,7 @@ export function GroupBody({
           variant="secondary"
           compact
           className="m-3 mt-1"
-          onPress={() => void shareText(nudgeMessage(board, unit, serverUrl(`${pages.board}`)))}
+          onPress={() => void shareText(nudgeMessage(board, unit, shareUrl(pages.board)))}
         />
       )}
     </>

@@ -33,6 +33,7 @@ export async function createLeague(league: NewLeague, idempotencyKey: string): P
 
 export async function changeLeague(id: string, change: LeagueChange): Promise<League> {
   const changed = await api.patch(`/leagues/${id}`, change, leagueSchema);
+  void queryClient.invalidateQueries({ queryKey: entitlementsKey });
   await refreshLeague(id);
   return changed;
 }

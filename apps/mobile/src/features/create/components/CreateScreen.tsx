@@ -25,7 +25,7 @@ export function CreateScreen(): ReactElement {
     return <PendingScreen title={TITLE} query={pending} skeleton={<FormSkeleton />} />;
   }
 
-  const { hostProUntil, leagueProCredits } = entitlements.data;
+  const { hostProUntil } = entitlements.data;
   const initial = draftOf({
     name: "",
     mode: "solo",
@@ -38,7 +38,6 @@ export function CreateScreen(): ReactElement {
     <LeagueForm
       title={TITLE}
       initial={initial}
-      pro={hostProUntil ? "active" : leagueProCredits > 0 ? "credit" : "none"}
       onSave={(settings) => {
         const body = JSON.stringify(settings);
         if (body !== lastTry.current.body) lastTry.current = { body, key: randomId() };

@@ -26,7 +26,6 @@ export function EditLeagueScreen(): ReactElement {
       title={TITLE}
       initial={draftOf(league)}
       league={league}
-      pro={league.isPro ? "active" : "none"}
       onSave={(settings) => {
         // Only what changed, so that a start date that has passed is not sent again.
         const changed = Object.entries(settings).filter(

@@ -1,14 +1,14 @@
-import { CUSTOM_RANGE, goalOn, PRESETS } from "@step-league/core";
+import { goalOn, PRESETS } from "@step-league/core";
 import type { ReactElement } from "react";
 import { Section } from "@/shared/components/layout/Section";
 import { Card } from "@/shared/components/ui/Card";
 import { Figures } from "@/shared/components/ui/Figures";
 import { Segmented } from "@/shared/components/ui/Segmented";
 import { Text } from "@/shared/components/ui/Text";
-import { TextField } from "@/shared/components/ui/TextField";
 import { formatNumber, plural } from "@/shared/format/numbers";
 import type { Form } from "@/shared/hooks/useForm";
 import { curveOfDraft, typedCurve, type Draft } from "../services/draft";
+import { CustomGoals } from "./CustomGoals";
 import { GoalChart } from "./GoalChart";
 
 const PRESET_OPTIONS = [
@@ -16,12 +16,6 @@ const PRESET_OPTIONS = [
   { value: "classic", label: "Classic" },
   { value: "climb", label: "Climb" },
   { value: "custom", label: "Custom" },
-] as const;
-
-const CUSTOM_FIELDS = [
-  { name: "durationDays", label: "Days" },
-  { name: "startGoal", label: "First goal" },
-  { name: "dailyIncrement", label: "Daily rise" },
 ] as const;
 
 export function GoalFields({ form }: { form: Form<Draft> }): ReactElement {
@@ -35,17 +29,7 @@ export function GoalFields({ form }: { form: Form<Draft> }): ReactElement {
         onChange={(preset) => form.set({ preset, ...(preset !== "custom" && typedCurve(PRESETS[preset])) })}
       />
       <Card className="gap-4">
-        {form.values.preset === "custom" &&
-          CUSTOM_FIELDS.map(({ name, label }) => (
-            <TextField
-              key={name}
-              {...form.field(name)}
-              label={label}
-              hint={CUSTOM_RANGE[name].map(formatNumber).join(" to ")}
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          ))}
+        {form.values.preset === "custom" && <CustomGoals form={form} />}
         {curve ? (
           <>
             <Figures

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { VisibilityNote } from "@/features/profile/components/VisibilityNote";
 import { ProOfferSheet } from "@/features/store/components/ProOfferSheet";
+import { useEntitlements } from "@/features/store/hooks/useEntitlements";
 import { hasCode } from "@/shared/api/ApiError";
 import { Notice } from "@/shared/components/feedback/Notice";
 import { goBack } from "@/shared/components/layout/Header";
@@ -25,16 +26,16 @@ interface LeagueFormProps {
   initial: Draft;
   /** The lobby being edited; absent when creating. */
   league?: League;
-  /** Where Pro would come from: nowhere, a credit that saving spends, or already in force. */
-  pro: "none" | "credit" | "active";
   onSave: (settings: Settings) => Promise<League>;
 }
 
-export function LeagueForm({ title, initial, league, pro, onSave }: LeagueFormProps): ReactElement {
+export function LeagueForm({ title, initial, league, onSave }: LeagueFormProps): ReactElement {
   const [saved, setSaved] = useState<League | null>(null);
   const [zone, setZone] = useState(initial.timezone);
   const today = useLeagueToday(zone).data ?? localDate(Date.now());
-  const hasPro = pro !== "none";
+  const owned = useEntitlements().data;
+  const proInForce = league ? league.isPro : Boolean(owned?.hostProUntil);
+  const hasPro = proInForce || Boolean(owned?.leagueProCredits);
 
   const form = useForm({
     // A lobby may keep a start date that has passed.
@@ -84,7 +85,7 @@ export function LeagueForm({ title, initial, league, pro, onSave }: LeagueFormPr
       />
       <GoalFields form={form} />
       <PlayerFields form={form} creating={creating} hasPro={hasPro} onChoose={gate.choose} />
-      {pro === "credit" && draftNeedsPro(form.values) && (
+      {hasPro && !proInForce && draftNeedsPro(form.values) && (
         <Notice
           tone="success"
           icon="star"

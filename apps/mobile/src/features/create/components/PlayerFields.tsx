@@ -67,7 +67,7 @@ export function PlayerFields({ form, creating, hasPro, onChoose }: PlayerFieldsP
         >
           <Stepper
             label="Passes"
-            hint="A pass covers one short day."
+            hint="Each covers a short day."
             value={passesPerPlayer}
             min={0}
             max={TIERS.pro.passesPerPlayer}

@@ -15,11 +15,13 @@ export function countryOf(zone: string): string | undefined {
   return countries[zone];
 }
 
-/** By city, country or the zone's own name. Cities that match come first. */
+/** By city, country or the zone's own name. A whole name comes first: India before Indianapolis. */
 export function findZones(search: string): string[] {
   const words = search.replace(/_/g, " ");
-  const inCity = (zone: string): number => Number(matchesSearch(cityOf(zone), words));
+  const closeness = (zone: string): number =>
+    Number([cityOf(zone), countries[zone] ?? zone].some((name) => matchesSearch(words, name))) * 2 +
+    Number(matchesSearch(cityOf(zone), words));
   return Object.keys(countries)
     .filter((zone) => matchesSearch(`${zone.replace(/_/g, " ")} ${countries[zone]}`, words))
-    .sort((a, b) => inCity(b) - inCity(a));
+    .sort((a, b) => closeness(b) - closeness(a));
 }

@@ -21,17 +21,19 @@ export function HomeHeader({ today }: { today: string }): ReactElement {
         </Text>
       </View>
       <IconButton icon="bag-handle-outline" label="Store" onPress={() => router.push(routes.store)} />
-      <Pressable
-        role="button"
-        aria-label="Settings"
-        onPress={() => router.push(routes.settings)}
-        className="active:opacity-70"
-      >
+      <View>
         <Avatar name={name} photoUrl={user?.photoUrl} />
-        <View className="absolute -bottom-1 -right-1 h-5 w-5 items-center justify-center rounded-full border-2 border-page bg-raised">
-          <Icon name="settings-sharp" size={11} />
-        </View>
-      </Pressable>
+        <Pressable
+          role="button"
+          aria-label="Settings"
+          onPress={() => router.push(routes.settings)}
+          className="absolute inset-0 rounded-full active:bg-black/40"
+        >
+          <View className="absolute -bottom-1 -right-1 h-5 w-5 items-center justify-center rounded-full border-2 border-page bg-raised">
+            <Icon name="settings-sharp" size={11} />
+          </View>
+        </Pressable>
+      </View>
     </View>
   );
 }

@@ -60,7 +60,11 @@ export function LeagueCard({ entry, hosting, today }: LeagueCardProps): ReactEle
             </Text>
             <Text variant="title" tabular>
               {formatNumber(progress.steps)}
-              <Text variant="small" color="muted">{` of ${formatNumber(progress.goal)}`}</Text>
+              <Text
+                variant="small"
+                color="muted"
+                className="tracking-normal"
+              >{` of ${formatNumber(progress.goal)}`}</Text>
             </Text>
           </View>
           <ProgressBar value={progress.steps / progress.goal} height={6} />

@@ -53,16 +53,15 @@ function whileRunning(
   { league, playerCount, playersIn, dayIndex, me }: MyLeague,
   today: string,
 ): LeagueSummary {
+  const standing = [
+    { label: "Still in", value: `${playersIn} of ${playerCount}` },
+    ...(me?.status === "in" ? [{ label: "Your passes", value: String(me.passesLeft) }] : []),
+    ...(me?.status === "out" ? [{ label: "Your place", value: ordinal(me.rank) }] : []),
+  ];
   const summary = {
     ...NOTHING_AT_STAKE,
     stage: `Day ${dayIndex} of ${league.durationDays}`,
-    figures: [
-      { label: "Still in", value: `${playersIn} of ${playerCount}` },
-      ...(me?.status === "in" ? [{ label: "Your passes", value: String(me.passesLeft) }] : []),
-      me?.status === "out"
-        ? { label: "Your place", value: ordinal(me.rank) }
-        : { label: "Goal", value: formatNumber(goalOn(league, dayIndex)) },
-    ],
+    figures: [...standing, { label: "Goal", value: formatNumber(goalOn(league, dayIndex)) }],
     action: "Open board",
   };
   if (me?.status === "out")
@@ -77,11 +76,13 @@ function whileRunning(
 
   const shortOf = (open: MyDay): number => stepsShort(open.unitSteps, open.goal, me.unitSize);
   const earlier = me.openDays.find((open) => open.dayIndex < dayIndex && shortOf(open) > 0);
+  const toGo = { label: "To go", value: formatNumber(shortOf(day)) };
   const when = day.date === today ? "Today" : formatDate(day.date);
   return {
     ...summary,
     status:
       shortOf(day) === 0 ? { label: "Safe", color: "success" } : { label: "Still to walk", color: "warning" },
+    figures: [...standing, toGo],
     progress: {
       label: me.unitSize > 1 ? `${when} · ${me.unitName}` : when,
       steps: day.unitSteps,

@@ -28,8 +28,10 @@ export function InviteDetails({ invite, form }: { invite: Invite; form: Form<Sea
           subtitle={`${MODE_NAMES[mode]} league · ${playerCount} of ${league.playerCap} players`}
         />
       </View>
+      <OpenInAppButton code={league.code} />
+      <LeagueFacts league={league} />
       {mode !== "solo" && (
-        <Field label={`Your ${mode}`} error={form.errorOf("unitId")}>
+        <Field label={`Your ${mode}`}>
           <UnitChoices
             mode={mode}
             units={units}
@@ -54,8 +56,6 @@ export function InviteDetails({ invite, form }: { invite: Invite; form: Form<Sea
           onSubmitEditing={form.submit}
         />
       )}
-      <OpenInAppButton code={league.code} />
-      <LeagueFacts league={league} />
       <RowGroup>
         <AnonymousSwitch />
       </RowGroup>

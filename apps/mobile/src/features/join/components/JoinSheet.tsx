@@ -19,7 +19,9 @@ interface JoinSheetProps {
 
 export function JoinSheet({ code, onOpen, onClose }: JoinSheetProps): ReactElement {
   const { codeForm, startedCode, invite, seatForm } = useJoin(code, (league) => onOpen(leagueRoute(league)));
-  const { failure, submitting, submit } = invite ? seatForm : codeForm;
+  const { submitting, submit } = invite ? seatForm : codeForm;
+  // Said by the button, since a long list of units can be scrolled out of sight.
+  const failure = invite ? (seatForm.failure ?? seatForm.errorOf("unitId")) : codeForm.failure;
   return (
     <Sheet
       visible

@@ -8,7 +8,7 @@ import { Sheet } from "@/shared/components/layout/Sheet";
 import { ListRow } from "@/shared/components/ui/ListRow";
 import { RowGroup } from "@/shared/components/ui/RowGroup";
 import { routes } from "@/shared/config/routes";
-import { serverUrl } from "@/shared/config/server";
+import { shareUrl } from "@/shared/config/server";
 import { shareText } from "@/shared/platform/share";
 
 export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => void }): ReactElement {
@@ -19,7 +19,7 @@ export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => vo
   const [inner, setInner] = useState<"rules" | "leave">();
   const closeInner = (): void => setInner(undefined);
   const shareLiveLink = (): void =>
-    void shareText(`Follow ${league.name} live: ${serverUrl(`${routes.watch(league.code)}`)}`);
+    void shareText(`Follow ${league.name} live: ${shareUrl(routes.watch(league.code))}`);
 
   return (
     <Sheet visible title={league.name} onClose={onClose}>

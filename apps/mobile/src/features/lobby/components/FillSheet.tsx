@@ -16,13 +16,13 @@ export function FillSheet({ board, onClose }: { board: Board; onClose: () => voi
   return (
     <ConfirmSheet
       visible
-      title="Fill evenly"
+      title="How many teams?"
       message={`${plural(players, "player")} make ${plural(count, mode)} of ${sizes}. As few as possible are moved, the latest to join first.`}
       confirmLabel={`Fill ${mode}s`}
       onConfirm={() => balanceUnits(id, count)}
       onClose={onClose}
     >
-      {min < max && <Stepper label="Teams" value={count} min={min} max={max} onChange={setWanted} />}
+      <Stepper label="Teams" value={count} min={min} max={max} onChange={setWanted} />
     </ConfirmSheet>
   );
 }

@@ -5,14 +5,15 @@ import { Button } from "@/shared/components/ui/Button";
 import { Card } from "@/shared/components/ui/Card";
 import { IconButton } from "@/shared/components/ui/IconButton";
 import { Text } from "@/shared/components/ui/Text";
-import { serverUrl } from "@/shared/config/server";
+import { routes } from "@/shared/config/routes";
+import { shareUrl } from "@/shared/config/server";
 import { copyText } from "@/shared/platform/clipboard";
 import { shareText } from "@/shared/platform/share";
 import { QrCode } from "./QrCode";
 
 export function InviteCard({ league }: { league: League }): ReactElement {
   const [showingQr, setShowingQr] = useState(false);
-  const link = serverUrl(`/join/${league.code}`);
+  const link = shareUrl(routes.join(league.code));
   return (
     <Card hero className="gap-4">
       <View className="items-center gap-1 pt-2">

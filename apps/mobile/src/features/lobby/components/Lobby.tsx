@@ -1,28 +1,30 @@
 import { startBlockers, type Board } from "@step-league/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { GoalChart } from "@/features/create/components/GoalChart";
-import { LeagueFacts } from "@/features/create/components/LeagueFacts";
+import { View } from "react-native";
+import { useIsWide } from "@/features/board/hooks/useIsWide";
 import { SyncStatus } from "@/features/steps/components/SyncStatus";
 import { Screen } from "@/shared/components/layout/Screen";
-import { Section } from "@/shared/components/layout/Section";
 import { Button } from "@/shared/components/ui/Button";
-import { Card } from "@/shared/components/ui/Card";
 import { IconButton } from "@/shared/components/ui/IconButton";
+import { Segmented } from "@/shared/components/ui/Segmented";
 import { Text } from "@/shared/components/ui/Text";
 import { routes } from "@/shared/config/routes";
 import { MODE_NAMES } from "@/shared/format/modes";
 import { useSession } from "@/state/session.store";
 import { useStartCheck } from "../hooks/useLobby";
-import { findSeat, type LobbyDialog } from "../services/roster";
+import { countPlayers, findSeat, LONG_ROSTER, type LobbyDialog } from "../services/roster";
 import { InviteCard } from "./InviteCard";
 import { LobbyDialogs } from "./LobbyDialogs";
 import { LobbyMenu } from "./LobbyMenu";
+import { LobbyRules } from "./LobbyRules";
 import { RemovedPlayers } from "./RemovedPlayers";
 import { Roster } from "./Roster";
 
-const TWO_COLUMNS_FROM = 900;
+const TABS = [
+  { value: "players", label: "Players" },
+  { value: "league", label: "Rules and more" },
+] as const;
 
 export function Lobby({
   board,
@@ -37,8 +39,10 @@ export function Lobby({
   const hosting = league.hostId === viewerId;
   const playing = findSeat(board, ({ userId }) => userId === viewerId) !== undefined;
   const check = useStartCheck(board, hosting).data;
-  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM;
-  const sizes = board.units.map(({ size }) => size).filter((size) => size > 0);
+  const twoColumns = useIsWide();
+  // On a phone the rules would otherwise lie under a hundred rows.
+  const tabbed = !twoColumns && countPlayers(board) >= LONG_ROSTER;
+  const [tab, setTab] = useState<"players" | "league">("players");
   const [blocker] = startBlockers(league, board.units);
 
   const people = (
@@ -84,15 +88,15 @@ export function Lobby({
       <View className="flex-row items-start gap-8">
         <View className={`gap-4 ${twoColumns ? "w-[400px]" : "flex-1"}`}>
           <InviteCard league={league} />
-          {!twoColumns && people}
           {playing && <SyncStatus />}
-          <Section title="The rules">
-            <Card className="gap-4">
-              <GoalChart curve={league} />
-              <LeagueFacts league={league} smallestUnit={sizes.length > 0 ? Math.min(...sizes) : undefined} />
-            </Card>
-          </Section>
-          <LobbyMenu league={league} hosting={hosting} playing={playing} onOpen={setDialog} />
+          {tabbed && <Segmented label="Show" options={TABS} value={tab} onChange={setTab} />}
+          {!twoColumns && (!tabbed || tab === "players") && people}
+          {(!tabbed || tab === "league") && (
+            <>
+              <LobbyRules board={board} />
+              <LobbyMenu league={league} hosting={hosting} playing={playing} onOpen={setDialog} />
+            </>
+          )}
         </View>
         {twoColumns && <View className="flex-1 gap-4">{people}</View>}
       </View>

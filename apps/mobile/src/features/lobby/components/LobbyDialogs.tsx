@@ -1,6 +1,7 @@
 import type { Board } from "@step-league/core";
 import type { ReactNode } from "react";
 import { JoinSheet } from "@/features/join/components/JoinSheet";
+import { ProOfferSheet } from "@/features/store/components/ProOfferSheet";
 import { ConfirmSheet } from "@/shared/components/layout/ConfirmSheet";
 import { cancelLeague } from "../api/lobby.api";
 import { goHomeWithout } from "../services/goHomeWithout";
@@ -47,6 +48,8 @@ export function LobbyDialogs({ board, viewerId, dialog, onClose }: LobbyDialogsP
       return <LeaveSheet visible league={league} onClose={onClose} />;
     case "join":
       return <JoinSheet code={league.code} onOpen={onClose} onClose={onClose} />;
+    case "pro":
+      return <ProOfferSheet visible leagueId={league.id} onClose={onClose} onBought={onClose} />;
     case "cancel":
       return (
         <ConfirmSheet

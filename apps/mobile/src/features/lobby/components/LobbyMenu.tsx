@@ -1,4 +1,4 @@
-import type { League } from "@step-league/core";
+import { TIERS, type League } from "@step-league/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { ListRow } from "@/shared/components/ui/ListRow";
@@ -23,6 +23,15 @@ export function LobbyMenu({ league, hosting, playing, onOpen }: LobbyMenuProps):
         subtitle="For spectators and the office TV"
         onPress={() => router.push(routes.watch(league.code))}
       />
+      {hosting && !league.isPro && (
+        <ListRow
+          icon="star"
+          color="gold"
+          title="Go Pro"
+          subtitle={`Up to ${TIERS.pro.playerCap} players, more passes and a recap`}
+          onPress={() => onOpen({ kind: "pro" })}
+        />
+      )}
       {!playing && (
         <ListRow
           icon="walk"

@@ -45,6 +45,9 @@ export function MemberSheet({ board, member, unit, removable, onClose }: MemberS
       onConfirm={() => moveMember(id, member.id, unitId)}
       onClose={onClose}
     >
+      <Field label="Move to" hint={`Only ${mode}s with a free seat are listed.`}>
+        <UnitChoices mode={mode} units={units} currentId={unit.id} selectedId={unitId} onSelect={setUnitId} />
+      </Field>
       {removable && (
         <Button
           label="Remove from the league"
@@ -54,9 +57,6 @@ export function MemberSheet({ board, member, unit, removable, onClose }: MemberS
           onPress={() => setRemoving(true)}
         />
       )}
-      <Field label="Move to" hint={`Only ${mode}s with a free seat are listed.`}>
-        <UnitChoices mode={mode} units={units} currentId={unit.id} selectedId={unitId} onSelect={setUnitId} />
-      </Field>
     </ConfirmSheet>
   );
 }

@@ -1,23 +1,21 @@
 import type { Board, BoardUnit } from "@step-league/core";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { Section } from "@/shared/components/layout/Section";
-import { Button } from "@/shared/components/ui/Button";
 import { Card } from "@/shared/components/ui/Card";
 import { RowGroup } from "@/shared/components/ui/RowGroup";
 import { Text } from "@/shared/components/ui/Text";
 import { TextField } from "@/shared/components/ui/TextField";
-import { countPlayers, listedUnits, type LobbyDialog } from "../services/roster";
+import { matchesSearch } from "@/shared/format/names";
+import { countPlayers, listedUnits, LONG_ROSTER, type LobbyDialog } from "../services/roster";
 import { MemberRow } from "./MemberRow";
 import { UnitCard } from "./UnitCard";
+import { UnitTools } from "./UnitTools";
 
 interface RosterProps {
   board: Board;
   viewerId: string | undefined;
   onOpen: (dialog: LobbyDialog) => void;
 }
-
-const SEARCH_FROM = 12;
 
 export function Roster({ board, viewerId, onOpen }: RosterProps): ReactElement {
   const { mode, hostId, playerCap } = board.league;
@@ -28,19 +26,21 @@ export function Roster({ board, viewerId, onOpen }: RosterProps): ReactElement {
   const units = listedUnits(board, viewerId, search);
 
   const rowsOf = (unit: BoardUnit): ReactElement[] =>
-    unit.members.map((member) => {
-      const isViewer = member.userId === viewerId;
-      const manageable = isViewer ? !solo : hosting;
-      return (
-        <MemberRow
-          key={member.id}
-          member={member}
-          isHost={member.userId === hostId}
-          isViewer={isViewer}
-          onManage={manageable ? () => onOpen({ kind: "member", memberId: member.id }) : undefined}
-        />
-      );
-    });
+    unit.members
+      .filter(({ displayName }) => matchesSearch(unit.name, search) || matchesSearch(displayName, search))
+      .map((member) => {
+        const isViewer = member.userId === viewerId;
+        const manageable = isViewer ? !solo : hosting;
+        return (
+          <MemberRow
+            key={member.id}
+            member={member}
+            isHost={member.userId === hostId}
+            isViewer={isViewer}
+            onManage={manageable ? () => onOpen({ kind: "member", memberId: member.id }) : undefined}
+          />
+        );
+      });
 
   return (
     <Section
@@ -51,28 +51,8 @@ export function Roster({ board, viewerId, onOpen }: RosterProps): ReactElement {
         </Text>
       }
     >
-      {hosting && !solo && (
-        <View className="flex-row gap-2">
-          <Button
-            label={`New ${mode}`}
-            icon="add"
-            variant="secondary"
-            compact
-            className="flex-1"
-            onPress={() => onOpen({ kind: "unit", unitId: null })}
-          />
-          <Button
-            label="Fill evenly"
-            icon="shuffle"
-            variant="secondary"
-            compact
-            className="flex-1"
-            disabled={players < 2}
-            onPress={() => onOpen({ kind: "fill" })}
-          />
-        </View>
-      )}
-      {(players >= SEARCH_FROM || search !== "") && (
+      {hosting && !solo && <UnitTools board={board} onOpen={onOpen} />}
+      {(players >= LONG_ROSTER || search !== "") && (
         <TextField
           label="Find a player"
           hideLabel

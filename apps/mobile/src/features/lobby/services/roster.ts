@@ -6,7 +6,10 @@ const BY_NAME = new Intl.Collator("en", { numeric: true });
 export type LobbyDialog =
   | { kind: "member"; memberId: string }
   | { kind: "unit"; unitId: string | null }
-  | { kind: "fill" | "start" | "join" | "leave" | "cancel" };
+  | { kind: "fill" | "start" | "join" | "pro" | "leave" | "cancel" };
+
+/** From this many players on, the list needs a search and a tab of its own. */
+export const LONG_ROSTER = 12;
 
 export function countPlayers(board: Board): number {
   return board.units.reduce((count, unit) => count + unit.members.length, 0);
@@ -23,7 +26,7 @@ export function findSeat(
 
 /**
  * The units to list. The viewer's comes first, and the rest go by name, so that
- * nothing jumps about as players move. A search keeps the units and players that it names.
+ * nothing jumps about as players move. A search keeps those that it names, or whose players it names.
  */
 export function listedUnits(board: Board, viewerId: string | undefined, search: string): BoardUnit[] {
   const isViewers = (unit: BoardUnit): number =>

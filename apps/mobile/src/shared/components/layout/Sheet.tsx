@@ -40,6 +40,8 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
           />
           <Rise distance={80} style={{ width: "100%", maxWidth: 520, flexShrink: 1 }}>
             <View
+              // On the web focus lands here, not on Close.
+              tabIndex={-1}
               className="shrink rounded-t-sheet border border-raised bg-card md:mb-6 md:rounded-b-sheet"
               style={{ paddingBottom: Math.max(insets.bottom, 20) }}
             >

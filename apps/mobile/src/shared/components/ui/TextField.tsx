@@ -9,6 +9,8 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
   /** Tall, with spaced bold letters. */
   code?: boolean;
   trailing?: ReactNode;
+  /** Marks the field as wrong when its error is shown elsewhere. */
+  invalid?: boolean;
 }
 
 export function TextField({
@@ -20,19 +22,20 @@ export function TextField({
   icon,
   code = false,
   trailing,
+  invalid = Boolean(error),
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const border = error ? "border-danger" : focused ? "border-brand" : "border-raised";
+  const border = invalid ? "border-danger" : focused ? "border-brand" : "border-raised";
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} className={className}>
       <View className={`flex-row items-center gap-3 rounded-lg border bg-raised px-3 ${border}`}>
         {icon && <Icon name={icon} color={focused ? "brand" : "muted"} />}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
