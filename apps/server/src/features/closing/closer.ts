@@ -1,7 +1,9 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import type { SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
-import type { LeagueRow } from "../../db/tables";
+import type { Db } from "../../db/database";
+import type { LeagueRow, Tables } from "../../db/tables";
 import { MINUTE_MS } from "../../lib/time";
 import { lockLeagues, settle } from "./settle";
 
@@ -33,21 +35,22 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
   const { db, clock, heartbeat, log } = context;
   const failedAt = new Map<string, number>();
 
+  function dueLeagues(on: Db): SelectQueryBuilder<Tables, "leagues", object> {
+    return on
+      .selectFrom("leagues")
+      .where("dueAt", "<=", clock())
+      .where((where) => where.not(isAnyOf(on, "leagues.id", [...failedAt.keys()])))
+      .orderBy("dueAt")
+      .orderBy("id");
+  }
+
   async function closeBatch(): Promise<boolean> {
+    // Nearly every tick ends here, without taking SQLite's write lock.
+    if (!(await dueLeagues(db).select("id").limit(1).executeTakeFirst())) return false;
     let batch: LeagueRow[] = [];
     try {
       await db.transaction().execute(async (trx) => {
-        const due = await trx
-          .selectFrom("leagues")
-          .selectAll()
-          .where("dueAt", "<=", clock())
-          .where((where) => where.not(isAnyOf(trx, "leagues.id", [...failedAt.keys()])))
-          .orderBy("dueAt")
-          .orderBy("id")
-          .limit(BATCH_LEAGUES)
-          .forNoKeyUpdate()
-          .skipLocked()
-          .execute();
+        const due = await dueLeagues(trx).selectAll().limit(BATCH_LEAGUES).forNoKeyUpdate().skipLocked().execute();
         batch = withinPlayerBudget(due);
         await settle({ trx, clock }, batch);
       });

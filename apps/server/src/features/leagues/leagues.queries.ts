@@ -46,16 +46,12 @@ export function lockLeagueRows(trx: Trx, filter: LeagueFilter): Promise<LeagueRo
 }
 
 /** Makes every process drop what it has cached of these locked leagues. */
-export async function markChanged(
-  trx: Trx,
-  leagues: readonly { id: string }[],
-  counter: "version" | "stepsVersion" = "version",
-): Promise<void> {
+export async function markChanged(trx: Trx, leagues: readonly { id: string }[]): Promise<void> {
   if (leagues.length === 0) return;
   const ids = leagues.map((league) => league.id);
   await trx
     .updateTable("leagues")
-    .set(counter, (value) => value(counter, "+", 1))
+    .set("version", (value) => value("version", "+", 1))
     .where(isAnyOf(trx, "leagues.id", ids))
     .execute();
 }

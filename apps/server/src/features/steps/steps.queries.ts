@@ -2,33 +2,50 @@ import type { StepUpload } from "@step-league/core";
 import { sql, type RawBuilder } from "kysely";
 import { isAnyOf, selectRows } from "../../db/bulk";
 import type { Trx } from "../../db/database";
-import type { SampleRow } from "../../db/tables";
-import type { LeagueFilter } from "../leagues/leagues.queries";
+import type { LeagueRow, SampleRow } from "../../db/tables";
 
 export interface Upload extends StepUpload {
   userId: string;
 }
 
-/** Holds off a join, which would add a league that this upload has not locked. Gives those that exist. */
-export async function lockUsers(trx: Trx, uploads: Upload[]): Promise<string[]> {
-  const ids = uploads.map((upload) => upload.userId);
-  const users = await trx
+/**
+ * Locks the users, which holds off a join that would add a league this upload has not locked.
+ * Gives those that still exist.
+ */
+export async function noteSync(trx: Trx, userIds: string[], now: number): Promise<string[]> {
+  const inOrder = trx
     .selectFrom("users")
     .select("id")
-    .where(isAnyOf(trx, "users.id", ids))
-    .orderBy("id")
-    .forNoKeyUpdate()
+    .where(isAnyOf(trx, "users.id", userIds))
+    .orderBy("id");
+  const users = await trx
+    .updateTable("users")
+    .set({ lastSyncAt: now })
+    .where("id", "in", inOrder.forNoKeyUpdate())
+    .returning("id")
     .execute();
   return users.map((user) => user.id);
 }
 
-export function unfinishedLeaguesOf(trx: Trx, userIds: string[]): LeagueFilter {
+/** Locks the users' unfinished leagues, and makes every process drop its cached Boards of them. */
+export function markStepsChanged(trx: Trx, userIds: string[]): Promise<Pick<LeagueRow, "id" | "dueAt">[]> {
   const played = trx
     .selectFrom("memberships")
     .select("leagueId")
     .where(isAnyOf(trx, "memberships.userId", userIds))
     .where("leftAt", "is", null);
-  return (where) => where("leagues.id", "in", played).and("state", "!=", "finished");
+  const inOrder = trx
+    .selectFrom("leagues")
+    .select("id")
+    .where("id", "in", played)
+    .where("state", "!=", "finished")
+    .orderBy("id");
+  return trx
+    .updateTable("leagues")
+    .set("stepsVersion", (value) => value("stepsVersion", "+", 1))
+    .where("id", "in", inOrder.forNoKeyUpdate())
+    .returning(["id", "dueAt"])
+    .execute();
 }
 
 /** A value that is no higher than the stored one changes only the time of the last sync. */
@@ -57,14 +74,6 @@ export async function keepHigher(trx: Trx, uploads: Upload[], now: number): Prom
       }),
     )
     .returningAll()
-    .execute();
-}
-
-export async function noteSync(trx: Trx, userIds: string[], now: number): Promise<void> {
-  await trx
-    .updateTable("users")
-    .set({ lastSyncAt: now })
-    .where(isAnyOf(trx, "users.id", userIds))
     .execute();
 }
 

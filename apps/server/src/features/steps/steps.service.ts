@@ -1,5 +1,6 @@
 import { closesAt, dayOfDate, uploadableDates, type StepSample, type StepUpload } from "@step-league/core";
 import type { Context } from "../../context";
+import { isAnyOf } from "../../db/bulk";
 import type { Write } from "../../http/act";
 import { invalidInput, signInRequired } from "../../http/refusal";
 import type { LeagueRow, SampleRow } from "../../db/tables";
@@ -10,9 +11,9 @@ import { recordContributions } from "../closing/contributions";
 import { isDue, settle } from "../closing/settle";
 import { lockLeagueRows, markChanged } from "../leagues/leagues.queries";
 import { loadHolds } from "../outage/heartbeat";
-import { keepHigher, lockUsers, noteSync, unfinishedLeaguesOf, type Upload } from "./steps.queries";
+import { keepHigher, markStepsChanged, noteSync, type Upload } from "./steps.queries";
 
-type Prepare = (write: Write, leagues: LeagueRow[], uploads: Upload[]) => Promise<number>;
+type OnOverdue = (write: Write, leagues: LeagueRow[], uploads: Upload[]) => Promise<unknown>;
 
 const keyOf = ({ userId, date }: Pick<Upload, "userId" | "date">): string => `${userId} ${date}`;
 
@@ -42,37 +43,45 @@ export function createUploader(
   };
 }
 
-function store({ db, clock }: Context, uploads: Upload[], prepare: Prepare): Promise<Map<string, SampleRow>> {
+function store(
+  { db, clock }: Context,
+  uploads: Upload[],
+  onOverdue: OnOverdue,
+): Promise<Map<string, SampleRow>> {
   return db.transaction().execute(async (trx) => {
-    const userIds = await lockUsers(trx, uploads);
-    const leagues = await lockLeagueRows(trx, unfinishedLeaguesOf(trx, userIds));
-    const now = await prepare({ trx, clock }, leagues, uploads);
-    const stillUsers = new Set(userIds);
-    const samples = await keepHigher(
+    const userIds = await noteSync(
       trx,
-      highestOfEach(uploads.filter(({ userId }) => stillUsers.has(userId))),
-      now,
+      uploads.map((upload) => upload.userId),
+      clock(),
     );
-    await noteSync(trx, userIds, now);
-    await markChanged(trx, leagues, "stepsVersion");
-    return keyBy(samples, keyOf);
+    const leagues = await markStepsChanged(trx, userIds);
+    // Read under the leagues' locks, so that an upload in time by this clock is in the close.
+    const now = clock();
+    const dueIds = leagues.filter((league) => isDue(league, now)).map((league) => league.id);
+    if (dueIds.length > 0) {
+      const due = await lockLeagueRows(trx, () => isAnyOf(trx, "leagues.id", dueIds));
+      await onOverdue({ trx, clock: () => now }, due, uploads);
+    }
+    const existing = new Set(userIds);
+    const kept = highestOfEach(uploads.filter((upload) => existing.has(upload.userId)));
+    return keyBy(await keepHigher(trx, kept, now), keyOf);
   });
 }
 
 /** In place of closing, fixes what the uploaders had at each deadline, so that late steps cannot count. */
-const shieldOverdueDays: Prepare = async ({ trx, clock }, leagues, uploads) => {
-  const now = clock();
+const shieldOverdueDays: OnOverdue = async ({ trx, clock }, leagues, uploads) => {
   const holds = await loadHolds(trx);
-  for (const league of leagues.filter((each) => each.state === "active" && isDue(each, now))) {
+  const running = leagues.filter((league) => league.state === "active");
+  for (const league of running) {
     for (const { userId, date } of uploads) {
       const dayIndex = dayOfDate(league, date);
       const unclosed = dayIndex > league.closedDays && dayIndex <= league.durationDays;
-      if (unclosed && now >= closesAt(league, dayIndex, holds)) {
+      if (unclosed && clock() >= closesAt(league, dayIndex, holds)) {
         await recordContributions(trx, [league.id], date, userId);
       }
     }
   }
-  return now;
+  await markChanged(trx, running);
 };
 
 function highestOfEach(uploads: Upload[]): Upload[] {
