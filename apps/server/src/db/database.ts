@@ -44,3 +44,8 @@ export async function lockName(trx: Trx, name: string): Promise<void> {
     await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
   }
 }
+
+/** How many transactions of one long job are worth running at once. */
+export function parallelWriters(db: Db): number {
+  return engineOf(db) === "postgres" ? 3 : 1;
+}

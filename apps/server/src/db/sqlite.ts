@@ -9,6 +9,7 @@ import {
   type Dialect,
   type SelectModifierNode,
   type SqliteDatabase,
+  type SqliteStatement,
   type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -43,13 +44,19 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
+  // In pages of 4 KB. With the default, every batch of closes would be followed by a checkpoint.
+  connection.pragma("wal_autocheckpoint = 4000");
 
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withFasterRows(connection.prepare(text)),
   });
   const database = {
-    prepare: (text: string) => statements.memo(text),
+    prepare(text: string) {
+      // A cached statement keeps the columns that it was prepared with.
+      if (/^\s*(alter|drop) /i.test(text)) statements.clear();
+      return statements.memo(text);
+    },
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
@@ -61,5 +68,27 @@ export function sqliteDialect(file: string): Dialect {
     createQueryCompiler: () => new Compiler(),
     createAdapter: () => new Adapter(),
     createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}
+
+/** Rows read as arrays and named here cost a third less than the driver's own objects. */
+function withFasterRows(statement: Database.Statement<unknown[], unknown[]>): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map((column) => column.name);
+  function toRow(values: unknown[]): object {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
   };
 }

@@ -101,8 +101,15 @@ function judge(season: Omit<Season, "units">, unit: Unit, dayIndex: number, step
   const goal = goalOn(season, dayIndex);
   const size = unit.players.length;
   const steps = unit.players.reduce((sum, player) => sum + stepsOf(player.id, dayIndex), 0);
-  const day = { unitId: unit.id, goal: unitGoal(goal, size), steps };
-  if (stepsShort(steps, goal, size) === 0) return { ...day, result: "met", payerId: null };
+  // Written out, because spreading into a wider object took a tenth of a large close.
+  const judged = (result: Verdict, payerId: string | null = null): Judgement => ({
+    unitId: unit.id,
+    goal: unitGoal(goal, size),
+    steps,
+    result,
+    payerId,
+  });
+  if (stepsShort(steps, goal, size) === 0) return judged("met");
 
   const locked =
     season.lockedPasses && dayIndex < season.lockedPasses.untilDay ? season.lockedPasses.count : 0;
@@ -114,12 +121,12 @@ function judge(season: Omit<Season, "units">, unit: Unit, dayIndex: number, step
         b.passesLeft - a.passesLeft ||
         b.joinOrder - a.joinOrder,
     );
-  return payer ? { ...day, result: "pass", payerId: payer.id } : { ...day, result: "missed", payerId: null };
+  return payer ? judged("pass", payer.id) : judged("missed");
 }
 
 function afterJudgement(unit: Unit, dayIndex: number, { steps, result, payerId }: Judgement): Unit {
   return {
-    ...unit,
+    id: unit.id,
     players: unit.players.map((player) =>
       player.id === payerId ? { ...player, passesLeft: player.passesLeft - 1 } : player,
     ),

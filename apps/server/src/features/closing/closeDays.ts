@@ -17,8 +17,8 @@ interface Closed extends DayClose {
 export async function closeOldestDays(trx: Trx, leagues: LeagueRow[], holds: Hold[]): Promise<void> {
   for (const [date, group] of groupBy(leagues, (league) => dateOfDay(league, league.closedDays + 1))) {
     const ids = group.map((league) => league.id);
-    await recordContributions(trx, ids, date);
-    const { unitsOf, stepsOf } = await loadDay(trx, ids, date);
+    const stepsOf = await recordContributions(trx, ids, date);
+    const unitsOf = await loadUnits(trx, ids);
     const closes = group.map((league) => ({
       league,
       ...closeDay({ ...seasonOf(league), units: unitsOf.get(league.id) ?? [] }, (id) => stepsOf.get(id) ?? 0),
@@ -32,19 +32,12 @@ export async function closeOldestDays(trx: Trx, leagues: LeagueRow[], holds: Hol
   }
 }
 
-async function loadDay(
-  trx: Trx,
-  leagueIds: string[],
-  date: string,
-): Promise<{ unitsOf: Map<string, Unit[]>; stepsOf: Map<string, number> }> {
+/** By league. */
+async function loadUnits(trx: Trx, leagueIds: string[]): Promise<Map<string, Unit[]>> {
   const players = await trx
     .selectFrom("memberships")
-    .innerJoin("contributions", (join) =>
-      join.onRef("contributions.leagueId", "=", "memberships.leagueId").onRef("membershipId", "=", "id"),
-    )
-    .select(["id", "unitId", "joinOrder", "passesLeft", "steps"])
+    .select(["id", "unitId", "joinOrder", "passesLeft"])
     .where(isAnyOf(trx, "memberships.leagueId", leagueIds))
-    .where("date", "=", date)
     .execute();
   const rows = await trx
     .selectFrom("units")
@@ -52,11 +45,8 @@ async function loadDay(
     .where(isAnyOf(trx, "units.leagueId", leagueIds))
     .execute();
   const playersOf = groupBy(players, (player) => player.unitId);
-  const units = rows.map((unit) => ({ ...unit, players: playersOf.get(unit.id) ?? [] }));
-  return {
-    unitsOf: groupBy(units, (unit) => unit.leagueId),
-    stepsOf: new Map(players.map((player) => [player.id, player.steps])),
-  };
+  const units = rows.map((unit) => Object.assign(unit, { players: playersOf.get(unit.id) ?? [] }));
+  return groupBy(units, (unit) => unit.leagueId);
 }
 
 // The primary keys of these rows are a last defence against closing a day twice.

@@ -2,14 +2,14 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
-import type { Db } from "../../db/database";
+import { parallelWriters, type Db } from "../../db/database";
 import type { LeagueRow, Tables } from "../../db/tables";
 import { MINUTE_MS } from "../../lib/time";
 import { lockLeagues, settle } from "./settle";
 
 // A batch holds the event loop on SQLite and its leagues' locks on PostgreSQL, so it stays short.
-const BATCH_LEAGUES = 100;
-const BATCH_PLAYERS = 2000;
+const BATCH_LEAGUES = 150;
+const BATCH_PLAYERS = 3000;
 const RETRY_AFTER_MS = MINUTE_MS;
 
 /** Settles these leagues together or, failing that, one by one. Gives the errors of those that failed. */
@@ -45,12 +45,15 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
   }
 
   async function closeBatch(): Promise<boolean> {
-    // Nearly every tick ends here, without taking SQLite's write lock.
-    if (!(await dueLeagues(db).select("id").limit(1).executeTakeFirst())) return false;
     let batch: LeagueRow[] = [];
     try {
       await db.transaction().execute(async (trx) => {
-        const due = await dueLeagues(trx).selectAll().limit(BATCH_LEAGUES).forNoKeyUpdate().skipLocked().execute();
+        const due = await dueLeagues(trx)
+          .selectAll()
+          .limit(BATCH_LEAGUES)
+          .forNoKeyUpdate()
+          .skipLocked()
+          .execute();
         batch = withinPlayerBudget(due);
         await settle({ trx, clock }, batch);
       });
@@ -65,14 +68,23 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
     return batch.length > 0;
   }
 
-  return async (stopping) => {
-    for (const [id, at] of failedAt) if (clock() - at >= RETRY_AFTER_MS) failedAt.delete(id);
+  async function closeBatches(stopping: AbortSignal): Promise<void> {
     while (!stopping.aborted) {
       await heartbeat.keepFresh();
       if (!(await closeBatch())) return;
       // A read takes three turns of the event loop, and should wait for one batch, not three.
       for (let turn = 0; turn < 4; turn++) await nextTurn();
     }
+  }
+
+  return async (stopping) => {
+    for (const [id, at] of failedAt) if (clock() - at >= RETRY_AFTER_MS) failedAt.delete(id);
+    // Nearly every tick ends here, without taking SQLite's write lock.
+    if (!(await dueLeagues(db).select("id").limit(1).executeTakeFirst())) return;
+    const writers = Array.from({ length: parallelWriters(db) }, () => closeBatches(stopping));
+    // All end before a failure is passed on, so that stopping waits for them.
+    await Promise.allSettled(writers);
+    await Promise.all(writers);
   };
 }
 

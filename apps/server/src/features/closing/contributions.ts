@@ -4,14 +4,15 @@ import type { Trx } from "../../db/database";
 
 /**
  * Fixes the steps that count on a date, for every member of these locked leagues or for one user.
- * What was fixed earlier stays, and someone who has left adds nothing more.
+ * What was fixed earlier stays, and someone who has left adds nothing more. Gives the steps
+ * by membership.
  */
 export async function recordContributions(
   trx: Trx,
   leagueIds: string[],
   date: string,
   onlyUserId?: string,
-): Promise<void> {
+): Promise<Map<string, number>> {
   const members = trx
     .selectFrom("memberships")
     .leftJoin("samples", (join) =>
@@ -23,10 +24,15 @@ export async function recordContributions(
     .select(["leagueId", sql.val(date).as("date"), "id", sql`coalesce(steps, 0)`.as("steps")])
     .select(["source", "sourceName", "arrivedAt"])
     .where(isAnyOf(trx, "memberships.leagueId", leagueIds));
-  await trx
+  const recorded = await trx
     .insertInto("contributions")
     .columns(["leagueId", "date", "membershipId", "steps", "source", "sourceName", "arrivedAt"])
     .expression(onlyUserId ? members.where("memberships.userId", "=", onlyUserId) : members)
-    .onConflict((conflict) => conflict.doNothing())
+    // Unlike "do nothing", setting a row to itself returns it.
+    .onConflict((conflict) =>
+      conflict.columns(["leagueId", "date", "membershipId"]).doUpdateSet({ steps: sql`contributions.steps` }),
+    )
+    .returning(["membershipId", "steps"])
     .execute();
+  return new Map(recorded.map((row) => [row.membershipId, row.steps]));
 }

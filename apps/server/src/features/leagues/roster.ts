@@ -41,7 +41,7 @@ export async function loadRoster(db: Db, league: LeagueRow): Promise<Roster> {
   return {
     league,
     members,
-    units: units.map((unit) => ({ ...unit, players: playersOf.get(unit.id) ?? [] })),
+    units: units.map((unit) => Object.assign(unit, { players: playersOf.get(unit.id) ?? [] })),
   };
 }
 
