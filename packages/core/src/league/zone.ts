@@ -5,9 +5,19 @@ const DAY_MS = 24 * HOUR_MS;
 /** Kiritimati, at UTC+14, is the first to see each date. */
 const EARLIEST_OFFSET_MS = 14 * HOUR_MS;
 
+// Checking a name is slow, and Luxon keeps a large formatter for every spelling that it is given.
+const knownZones = new Map<string, IANAZone>();
+
 export function isKnownZone(zone: string): boolean {
   // Newer engines also take offsets such as "+05:00", which follow no place's clock changes.
-  return /^[a-z]/i.test(zone) && IANAZone.isValidZone(zone);
+  if (!/^[a-z][ -~]*$/i.test(zone)) return false;
+  const key = zone.toLowerCase();
+  if (!knownZones.has(key) && IANAZone.isValidZone(zone)) knownZones.set(key, IANAZone.create(zone));
+  return knownZones.has(key);
+}
+
+function zoneNamed(zone: string): IANAZone {
+  return (isKnownZone(zone) && knownZones.get(zone.toLowerCase())) || IANAZone.create(zone);
 }
 
 export function addDays(date: string, days: number): string {
@@ -23,17 +33,14 @@ export function dateIn(zone: string, instant: number): string {
   // Offsets are whole quarter hours, so the date cannot change within one.
   const quarterHour = Math.floor(instant / (HOUR_MS / 4)) * (HOUR_MS / 4);
   return utcDate(
-    remembered(
-      `${zone} ${quarterHour}`,
-      () => quarterHour + IANAZone.create(zone).offset(quarterHour) * 60_000,
-    ),
+    remembered(`${zone} ${quarterHour}`, () => quarterHour + zoneNamed(zone).offset(quarterHour) * 60_000),
   );
 }
 
 /** The instant at which a zone's wall clock shows this hour of this date. */
 export function wallClock(zone: string, date: string, hour: number): number {
   return remembered(`${zone} ${date} ${hour}`, () =>
-    DateTime.fromISO(`${date}T${String(hour).padStart(2, "0")}:00`, { zone }).toMillis(),
+    DateTime.fromISO(`${date}T${String(hour).padStart(2, "0")}:00`, { zone: zoneNamed(zone) }).toMillis(),
   );
 }
 

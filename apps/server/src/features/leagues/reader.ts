@@ -59,10 +59,15 @@ export function createLeagueReader(context: Context): LeagueReader {
       const row = (await findAll(key)).get(key);
       if (!row) return undefined;
       const now = clock();
-      const head = { id: row.id, version: `${row.version} ${row.held}`, stepsVersion: row.stepsVersion, now };
-      if (!isDue(row, now)) return { ...head, stuck: false };
-      const failures = await settle(row.id);
-      return failures.has(row.id) ? { ...head, stuck: true } : find(key);
+      const due = isDue(row, now);
+      if (due && !(await settle(row.id)).has(row.id)) return find(key);
+      return {
+        id: row.id,
+        version: `${row.version} ${row.held}`,
+        stepsVersion: row.stepsVersion,
+        now,
+        stuck: due,
+      };
     }
     return find;
   }

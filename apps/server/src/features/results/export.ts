@@ -27,36 +27,38 @@ export async function exportLeague(db: Db, reading: Reading): Promise<string> {
   const { snapshot } = reading;
   const record = await loadRecord(db, reading, snapshot.units, daysBegun(reading));
   const rows = snapshot.ranking.flatMap(({ unit, rank }) =>
-    unit.players.flatMap((member) =>
-      record
+    unit.players.flatMap((member) => {
+      const player = asText(identityOf(member).displayName);
+      const unitName = asText(nameOfUnit(unit));
+      return record
         .history(unit, member)
-        .map((day) => [
-          rank,
-          identityOf(member).displayName,
-          nameOfUnit(unit),
-          day.dayIndex,
-          day.date,
-          day.goal,
-          day.steps,
-          day.source,
-          unitGoal(day.goal, unit.players.length),
-          day.unitSteps,
-          day.result ?? "out",
-          day.paidPass ? "yes" : null,
-          day.arrivedAt,
-          day.lateSteps,
-        ]),
-    ),
+        .map((day) =>
+          [
+            rank,
+            player,
+            unitName,
+            day.dayIndex,
+            day.date,
+            day.goal,
+            day.steps,
+            day.source,
+            unitGoal(day.goal, unit.players.length),
+            day.unitSteps,
+            day.result ?? "out",
+            day.paidPass ? "yes" : null,
+            day.arrivedAt,
+            day.lateSteps,
+          ].join(","),
+        );
+    }),
   );
   // Excel reads UTF-8 only after a byte order mark.
-  return stringify([COLUMNS, ...rows.map((row) => row.map(defused))], {
-    bom: true,
-    record_delimiter: "windows",
-    escape_formulas: true,
-  });
+  return `\uFEFF${[COLUMNS.join(","), ...rows].join("\r\n")}\r\n`;
 }
 
-/** Where Excel splits columns at semicolons, text after one would start a cell of its own. */
-function defused<Cell>(cell: Cell): Cell | string {
-  return typeof cell === "string" ? cell.replace(/;(?=[\s"]*[=+\-@])/g, ";'") : cell;
+/** Names are the only cells that users write, so they alone need escaping, once each. */
+function asText(name: string): string {
+  // Where Excel splits columns at semicolons, text after one would start a cell of its own.
+  const whole = name.replace(/;(?=[\s"]*[=+\-@])/g, ";'");
+  return stringify([[whole]], { escape_formulas: true, eof: false });
 }

@@ -69,8 +69,10 @@ export async function loadRecord(
 
   function contribution(member: Member, dayIndex: number, day: UnitDay): Contribution {
     const { steps, source, lateSteps, sourceName, arrivedAt } = ledger.entry(member.id, dayIndex);
-    const shown = { steps, source, paidPass: day.payer === member, lateSteps };
-    return audience === "public" ? shown : { ...shown, sourceName, arrivedAt: isoOrNull(arrivedAt) };
+    const paidPass = day.payer === member;
+    return audience === "public"
+      ? { steps, source, paidPass, lateSteps }
+      : { steps, source, paidPass, lateSteps, sourceName, arrivedAt: isoOrNull(arrivedAt) };
   }
 
   function history(unit: RosterUnit, member: Member): HistoryDay[] {

@@ -10,7 +10,9 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { App, Context } from "../../context";
 import { sendAnswer, toAnswer } from "../../http/answer";
+import { createLimit } from "../../http/limits";
 import { PUBLIC } from "../../http/schemas";
+import { MINUTE_MS } from "../../lib/time";
 import { requireHost } from "../leagues/access";
 import { codeParams, leagueParams, readAsInsider, readByCode, type Reading } from "../leagues/reading";
 import { exportLeague } from "./export";
@@ -27,7 +29,15 @@ function read(request: FastifyRequest): Promise<Reading> {
   return "id" in params ? readAsInsider(request, params.id) : readByCode(request, params.code);
 }
 
-export function resultRoutes(app: App, { db }: Context): void {
+export function resultRoutes(app: App, context: Context): void {
+  const { db } = context;
+  const limitExports = createLimit(app, context, {
+    per: "account",
+    max: 60,
+    windowMs: MINUTE_MS,
+    cause: "Too many exports.",
+  });
+
   for (const { path, config, params } of ENTRANCES) {
     app.get(
       `${path}/days/:n`,
@@ -77,6 +87,7 @@ export function resultRoutes(app: App, { db }: Context): void {
       const reading = await read(request);
       const { league } = reading.snapshot;
       requireHost(league, request.user.id);
+      await limitExports(request);
       const csv = await exportLeague(db, reading);
       return reply
         .type("text/csv; charset=utf-8")
