@@ -5,46 +5,44 @@ import { toast } from "@/shared/components/feedback/toast";
 import { formatAgo } from "@/shared/format/dates";
 
 const SLOW_MS = 4000;
+/** Screens poll, and a bad connection would otherwise be announced at every poll. */
+const QUIET_MS = 60_000;
 
-/** Says, once until the server answers again, that a screen shows older data. Gives the way to stop. */
+/** Says when a screen shows older data because a call is slow or has failed. Gives the way to stop. */
 export function toastStaleData(): () => void {
   const slowTimers = new Map<Query, ReturnType<typeof setTimeout>>();
-  let told: string | null = null;
+  let toldAt = -Infinity;
 
   function tell(query: Query, reason: string): void {
     const { data, dataUpdatedAt } = query.state;
     // With nothing to show, the screen has its own loading and failed states.
-    if (data === undefined || !query.isActive() || told !== null) return;
-    told = reason;
-    toast.info(`${reason} Last updated ${formatAgo(dataUpdatedAt, Date.now())}.`);
+    if (data === undefined || !query.isActive() || Date.now() - toldAt < QUIET_MS) return;
+    toldAt = Date.now();
+    toast.info(`${reason} Last updated ${formatAgo(dataUpdatedAt, toldAt)}.`);
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated") return;
-    const { query, action } = event;
+  function follow(query: Query, justFailed = false): void {
     const { fetchStatus, error } = query.state;
-
     if (fetchStatus === "fetching") {
-      if (slowTimers.has(query)) return;
-      slowTimers.set(
-        query,
-        setTimeout(() => tell(query, "The server is slow to answer."), SLOW_MS),
-      );
+      const timer =
+        slowTimers.get(query) ?? setTimeout(() => tell(query, "The server isn't answering."), SLOW_MS);
+      slowTimers.set(query, timer);
       return;
     }
     clearTimeout(slowTimers.get(query));
-    const wasFetching = slowTimers.delete(query);
+    slowTimers.delete(query);
     if (fetchStatus === "paused") tell(query, "You're offline.");
-    else if (
-      action.type === "error" &&
-      error instanceof ApiError &&
-      error.status !== 401 &&
-      error.status !== 404
-    ) {
+    // Being signed out, and a league that is gone, each have a screen of their own.
+    else if (justFailed && error instanceof ApiError && error.status !== 401 && error.status !== 404) {
       tell(query, "Can't refresh right now.");
-    } else if (action.type === "success" && wasFetching && slowTimers.size === 0) told = null;
-  });
+    }
+  }
 
+  const cache = queryClient.getQueryCache();
+  cache.getAll().forEach((query) => follow(query));
+  const unsubscribe = cache.subscribe((event) => {
+    if (event.type === "updated") follow(event.query, event.action.type === "error");
+  });
   return () => {
     unsubscribe();
     slowTimers.forEach(clearTimeout);

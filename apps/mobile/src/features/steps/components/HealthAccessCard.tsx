@@ -9,18 +9,14 @@ import { Button } from "@/shared/components/ui/Button";
 import { Card } from "@/shared/components/ui/Card";
 import { IconCircle } from "@/shared/components/ui/IconCircle";
 import { Text } from "@/shared/components/ui/Text";
-import { askToNotify } from "@/shared/notifications";
 import { useSyncStore } from "@/state/sync.store";
 import { useSyncOnReturn } from "../hooks/useSyncOnReturn";
 import { ACCESS_HELP, accessState, NO_ANSWER } from "../services/accessHelp";
 import { healthStore } from "../services/health/healthStore";
 import { syncSteps } from "../services/syncSteps";
-import { canRead } from "../types/health";
 
 async function askForAccess(): Promise<void> {
   await healthStore.requestAccess();
-  // Warnings are the other half of not going out by accident.
-  if (canRead(await healthStore.access())) await askToNotify();
   await syncSteps();
 }
 

@@ -2,6 +2,7 @@ import { onlineManager, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { homeQuery } from "@/features/home/api/home.api";
 import { changeProfile } from "@/features/profile/api/profile.api";
+import { askToNotify } from "@/shared/notifications";
 import { useNotificationsStore } from "@/state/notifications.store";
 import { useSession } from "@/state/session.store";
 import { useSyncStore } from "@/state/sync.store";
@@ -11,19 +12,33 @@ import { useSyncOnReturn } from "./useSyncOnReturn";
 
 /** Syncs on opening, on returning and on reconnecting, and keeps the warnings true. */
 export function useStepSync(): void {
-  const userId = useSession((session) => session.user?.id);
-  const { data: home } = useQuery({ ...homeQuery, enabled: false });
-  const toggles = useNotificationsStore();
-  const hasHealthStore = useSyncStore(({ report }) => report !== null && report.access !== "unsupported");
-
   useSyncOnReturn();
   useEffect(() => onlineManager.subscribe((online) => online && void syncSteps()), []);
+  useWarnings();
+  useHealthLinked();
+}
+
+/** Joining a league, a partner's steps or a toggle can change the warnings between two syncs. */
+function useWarnings(): void {
+  const userId = useSession((session) => session.user?.id);
+  const { data: home } = useQuery({ ...homeQuery, enabled: false });
+  const { eveningWarning, closeWarning } = useNotificationsStore();
+  const onPhone = useSyncStore(({ report }) => report !== null && report.access !== "unsupported");
+  const isPlaying = home?.leagues.some(
+    ({ league, me }) => league.state !== "finished" && me?.status === "in",
+  );
+  const needsNotifications = onPhone && isPlaying && (eveningWarning || closeWarning);
 
   useEffect(() => {
-    if (userId && hasHealthStore) phoneSync.warn(userId).catch(console.warn);
-  }, [userId, hasHealthStore, home, toggles]);
+    if (userId && onPhone) phoneSync.warn(userId).catch(console.warn);
+  }, [userId, onPhone, home, eveningWarning, closeWarning]);
 
-  useHealthLinked();
+  useEffect(() => {
+    if (!userId || !needsNotifications) return;
+    askToNotify()
+      .then(() => phoneSync.warn(userId))
+      .catch(console.warn);
+  }, [userId, needsNotifications]);
 }
 
 /** Tells the server once a phone has shown steps, however access came to be allowed. */

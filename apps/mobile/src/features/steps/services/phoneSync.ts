@@ -10,10 +10,23 @@ import { fetchHome, putSteps } from "../api/steps.api";
 import { healthStore } from "./health/healthStore";
 import { createStepSync } from "./stepSync";
 
+const HEALTH_TIMEOUT_MS = 20_000;
+
+/** Syncs take turns, so one native call that never answers would stop them all. */
+function inTime<T>(answer: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error("The health store didn't answer.")), HEALTH_TIMEOUT_MS);
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** The sync engine on this device's storage, health store, clock and connection. */
 export const phoneSync = createStepSync({
   storage: AsyncStorage,
-  health: healthStore,
+  health: {
+    access: () => inTime(healthStore.access()),
+    read: (window) => inTime(healthStore.read(window)),
+  },
   notifier,
   now: () => Date.now(),
   zone: deviceZone,

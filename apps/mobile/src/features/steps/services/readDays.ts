@@ -9,7 +9,7 @@ const WEEK_MS = 7 * 86_400_000;
 
 /** Reads each day into the ledger and queues what the server lacks. A failed read leaves its day as it was. */
 export async function readDays(
-  health: HealthStore,
+  health: Pick<HealthStore, "read">,
   days: LedgerDay[],
   now: number,
 ): Promise<SyncReport["reading"]> {
@@ -39,7 +39,7 @@ export async function readDays(
 }
 
 async function countSteps(
-  health: HealthStore,
+  health: Pick<HealthStore, "read">,
   { from, to }: { from: number; to: number },
 ): Promise<LedgerDay["count"]> {
   if (from === to) return undefined;

@@ -22,7 +22,7 @@ import { warningText } from "./warningText";
 /** All that syncing needs of the world. */
 export interface Phone {
   storage: KeyValueStorage;
-  health: HealthStore;
+  health: Pick<HealthStore, "access" | "read">;
   notifier: Notifier;
   now(): number;
   zone(): string;

@@ -1,0 +1,129 @@
+import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { queryClient } from "@/shared/api/queryClient";
+import { queryKeys } from "@/shared/api/queryKeys";
+import { useNotificationsStore } from "@/state/notifications.store";
+import { useSession } from "@/state/session.store";
+import { centre, newNotificationCentre } from "../../../../test/fakes/expoNotifications";
+import { health } from "../../../../test/fakes/healthData";
+import { resetPhone, server, signInAs, walk } from "../../../../test/fakes/stepsServer";
+import { useStepSync } from "../hooks/useStepSync";
+import { useSyncWhileOpen } from "../hooks/useSyncWhileOpen";
+import { healthStore } from "../services/health/healthStore";
+import { HealthAccessCard } from "./HealthAccessCard";
+import { StepAccessScreen } from "./StepAccessScreen";
+import { SyncStatus } from "./SyncStatus";
+
+jest.mock("expo-router", () => ({
+  router: {},
+  useFocusEffect: (effect) => require("react").useEffect(effect, [effect]),
+}));
+
+function SignedIn({ children }) {
+  useStepSync();
+  return children;
+}
+
+function Board() {
+  useSyncWhileOpen();
+  return <SyncStatus />;
+}
+
+const show = (element) =>
+  render(
+    <QueryClientProvider client={queryClient}>
+      <SignedIn>{element}</SignedIn>
+    </QueryClientProvider>,
+  );
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse("2027-02-08T15:00Z") });
+  await resetPhone();
+  await signInAs("ana");
+  centre.data = newNotificationCentre();
+  walk(3000);
+});
+
+test("allowing access sends the steps and links the profile", async () => {
+  health.data.asked = false;
+  show(<HealthAccessCard />);
+  fireEvent.press(await screen.findByRole("button", { name: "Allow step access" }));
+  await screen.findByText(/^Connected to/);
+  expect(server.stored).toEqual(["ana 3000"]);
+  await waitFor(() => expect(useSession.getState().user.healthLinked).toBe(true));
+});
+
+test("a denial says that the player can't compete, and clears on coming back from the settings", async () => {
+  Object.assign(health.data, { asked: false, allows: { steps: false, background: true } });
+  show(<StepAccessScreen />);
+  fireEvent.press(await screen.findByRole("button", { name: "Allow step access" }));
+  await screen.findByText(Platform.OS === "ios" ? "No steps found this week" : "Step access is off");
+  expect(screen.getByText(/You can't compete/)).toBeTruthy();
+  expect(screen.getByRole("button", { name: /^Open (Apple Health|Health Connect settings)/ })).toBeTruthy();
+  expect(server.stored).toEqual([]);
+
+  act(() => focusManager.setFocused(false));
+  health.data.allows.steps = true;
+  act(() => focusManager.setFocused(true));
+  await screen.findByText("Your steps are up to date");
+  expect(server.stored).toEqual(["ana 3000"]);
+});
+
+test("notifications are asked for once the player has a league, and warnings follow their toggle", async () => {
+  show(<SyncStatus />);
+  await screen.findByText("Your steps are up to date");
+  expect(centre.data.permission).toBe("undetermined");
+
+  const league = {
+    name: "Office Climb",
+    state: "lobby",
+    startDate: "2027-02-09",
+    startGoal: 5000,
+    dailyIncrement: 0,
+  };
+  const home = { leagues: [{ league, me: { status: "in", openDays: [] } }] };
+  act(() => void queryClient.setQueryData(queryKeys.home, home));
+  await waitFor(() => expect(centre.data.pending.size).toBe(1));
+  act(() => void useNotificationsStore.getState().setEnabled("eveningWarning", false));
+  await waitFor(() => expect(centre.data.pending.size).toBe(0));
+});
+
+test("a health store that never answers holds up no later sync", async () => {
+  jest.spyOn(healthStore, "access").mockReturnValueOnce(new Promise(() => {}));
+  show(<SyncStatus />);
+  await pass(30_000);
+  expect(server.stored).toEqual(["ana 3000"]);
+});
+
+test("offline, the status counts the waiting steps, and reconnecting sends them at once", async () => {
+  server.online = false;
+  act(() => onlineManager.setOnline(false));
+  show(<SyncStatus />);
+  await screen.findByText("3,000 steps waiting to be sent");
+  await pass(20 * 60_000);
+  server.online = true;
+  act(() => onlineManager.setOnline(true));
+  await screen.findByText("Your steps are up to date");
+});
+
+test("a failed upload is retried without any help", async () => {
+  server.online = false;
+  show(<SyncStatus />);
+  await screen.findByText("3,000 steps waiting to be sent");
+  server.online = true;
+  await pass(5000);
+  expect(server.stored).toEqual(["ana 3000"]);
+});
+
+test("an open Board syncs every minute, and stops when it closes", async () => {
+  const { unmount } = show(<Board />);
+  await screen.findByText("Your steps are up to date");
+  walk(80);
+  await pass(60_000);
+  unmount();
+  walk(80);
+  await pass(120_000);
+  expect(server.stored).toEqual(["ana 3000", "ana 3080"]);
+});

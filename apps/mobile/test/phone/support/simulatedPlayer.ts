@@ -1,0 +1,127 @@
+import { pick, type Random } from "../../../../../demo/random";
+import type { TestServer, TestUser } from "../../../../server/test/harness";
+import { testPhone, type Fate } from "./testPhone";
+import { between, MINUTE, simulatedWalker } from "./walker";
+
+export const ZONES = [
+  "Pacific/Pago_Pago",
+  "America/Los_Angeles",
+  "America/New_York",
+  "America/Havana",
+  "Europe/Lisbon",
+  "Europe/Helsinki",
+  "Asia/Kathmandu",
+  "Asia/Singapore",
+  "Australia/Lord_Howe",
+  "Pacific/Kiritimati",
+];
+
+const RETRY_AFTER_MINUTES = 20;
+const BUSY = { status: 429, headers: { "retry-after": String(RETRY_AFTER_MINUTES * 60) } };
+const BAD_FATES: Fate[] = [
+  "dropped",
+  "replyLost",
+  "appKilledBefore",
+  "appKilledAfter",
+  BUSY,
+  { status: 502 },
+];
+/** A hotel's sign-in page, which answers anything. */
+const PORTALS: Fate[] = [{ status: 200 }, { status: 400 }];
+
+/** A player whose phone wakes now and then, with all that can go wrong in between. */
+export function simulatedPlayer(
+  server: TestServer,
+  account: TestUser,
+  random: Random,
+  walking: { from: number; to: number },
+  note: (event: string) => void,
+) {
+  const os = pick(random, ["ios", "android"] as const);
+  const phone = testPhone(server, account, os, pick(random, ZONES));
+  const walker = simulatedWalker(random, walking.from, walking.to);
+  phone.health.allows.background = random() < 0.8;
+  const happens = (event: string, chance: number) => random() < chance && (note(event), true);
+
+  let readAt = 0;
+  let pausedUntil = 0;
+  let revoked = false;
+  /** At `at` the app could have delivered all that its devices had reported by `readAt`. */
+  const chances: { at: number; readAt: number }[] = [];
+
+  function nextNetwork(): { fate: () => Fate; usable: boolean } {
+    if (happens("offline", 0.2)) return { fate: () => "dropped", usable: false };
+    if (happens("captive portal", 0.03)) return { fate: () => pick(random, PORTALS), usable: false };
+    if (happens("bad connection", 0.2)) {
+      return { fate: () => (random() < 0.5 ? pick(random, BAD_FATES) : "arrives"), usable: false };
+    }
+    let hiccups = between(random, 0, 2);
+    return {
+      fate: () => (hiccups-- > 0 ? pick(random, ["dropped", "replyLost"] as const) : "arrives"),
+      usable: true,
+    };
+  }
+
+  async function sync(network: { fate: () => Fate; usable: boolean }) {
+    const now = server.clock.now();
+    const { health } = phone;
+    const readable =
+      !health.locked && !health.failure && (os === "ios" || !health.inBackground || health.allows.background);
+    const paused = now < pausedUntil;
+    health.walks = walker.recordsAt(now);
+    walker.appRuns(now, phone.zone);
+    phone.network = (request) => {
+      const fate = network.fate();
+      if (fate === BUSY && request.url === "/steps") pausedUntil = now + RETRY_AFTER_MINUTES * MINUTE;
+      if (fate !== "arrives")
+        note(fate === BUSY ? "Retry-After" : typeof fate === "string" ? fate : "bad answer");
+      return fate;
+    };
+    const tried = phone.uploads.length;
+    await phone.sync();
+    if (paused && phone.uploads.length > tried) throw new Error("An upload ignored Retry-After");
+    if (readable) readAt = now;
+    if (network.usable && !paused && !revoked) chances.push({ at: now, readAt });
+  }
+
+  async function open() {
+    Object.assign(phone.health, { inBackground: false, locked: false });
+    if (!revoked) return;
+    phone.account = await server.signIn(account.user.displayName);
+    revoked = phone.signedOutByServer = false;
+  }
+
+  return {
+    phone,
+    walker,
+    /** The least that the server must have held for a date before a deadline. */
+    owed(date: string, deadline: number) {
+      const last = chances.findLast(({ at }) => at < deadline);
+      return last ? walker.stepsOn(date, last.readAt) : 0;
+    },
+
+    async wake(serverIsDown: boolean) {
+      if (happens("change of zone", 0.04)) phone.zone = pick(random, ZONES);
+      if (happens("restart", 0.25)) phone.restart();
+      if (happens("lost cache", 0.05)) phone.leagues = undefined;
+      phone.health.failure = happens("failed read", 0.05) ? new Error("IO_EXCEPTION") : null;
+      if (!serverIsDown && random() < 0.35) await open();
+      else if (phone.signedOutByServer) return note("401");
+      else
+        Object.assign(phone.health, { inBackground: true, locked: os === "ios" && happens("locked", 0.5) });
+
+      if (!serverIsDown && !revoked && random() < 0.02) {
+        await phone.account.post("/auth/sign-out");
+        revoked = true;
+      }
+      await sync(serverIsDown ? { fate: () => "dropped", usable: false } : nextNetwork());
+    },
+
+    /** The app is opened on a good connection. */
+    async openCalmly() {
+      phone.health.failure = null;
+      await open();
+      await sync({ fate: () => "arrives", usable: true });
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import type { MyLeague } from "@step-league/core";
+import { getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+import { fetchHome, putSteps } from "@/features/steps/api/steps.api";
+import { healthStore as healthConnect } from "@/features/steps/services/health/healthStore.android";
+import { healthStore as healthKit } from "@/features/steps/services/health/healthStore.ios";
+import { createStepSync } from "@/features/steps/services/stepSync";
+import { http } from "@/shared/api/transport";
+import { endSession, isSignedInAs, startSession } from "@/state/session.store";
+import type { TestServer, TestUser } from "../../../../server/test/harness";
+import { health, newHealthData } from "../../fakes/healthData";
+import { memoryNotifier } from "../../fakes/memoryNotifier";
+import { memoryStorage } from "../../fakes/memoryStorage";
+
+/** What becomes of one request. An object is the answer of something in front of the server. */
+export type Fate =
+  | "arrives"
+  | "dropped"
+  | "replyLost"
+  | "appKilledBefore"
+  | "appKilledAfter"
+  | { status: number; data?: unknown; headers?: Record<string, string> };
+
+const overHttp = getAdapter("http");
+
+/** The app's sync engine, health adapter, session and HTTP client on a phone that the test controls. */
+export function testPhone(
+  server: TestServer,
+  account: TestUser,
+  os: "ios" | "android" = "ios",
+  zone = "UTC",
+) {
+  let kill = () => {};
+  const killed = () => new Promise<never>(() => kill());
+
+  const phone = {
+    account,
+    zone,
+    clockError: 0,
+    health: { ...newHealthData(), asked: true },
+    storage: memoryStorage(),
+    notifier: memoryNotifier(server.clock.now),
+    toggles: { eveningWarning: true, closeWarning: true },
+    leagues: undefined as MyLeague[] | undefined,
+    network: (_request: InternalAxiosRequestConfig): Fate => "arrives",
+    /** The uploads that the app has tried, as "date steps". */
+    uploads: [] as string[],
+    signedOutByServer: false,
+    get app() {
+      return app;
+    },
+    get warnings() {
+      const coming = [...phone.notifier.pending.values()].filter(({ at }) => at > server.clock.now());
+      return coming.sort((a, b) => a.at - b.at);
+    },
+    restart: () => void (app = launch()),
+
+    /** One sync. Gives null if the app was killed during it. Phones take turns: they share one session store. */
+    async sync(since?: string) {
+      health.data = phone.health;
+      http.defaults.adapter = carry;
+      const { token, user } = phone.account;
+      await startSession({ token, user });
+      const death = new Promise<null>((resolve) => (kill = () => resolve(null)));
+      const report = await Promise.race([app.sync(user.id, since), death]);
+      if (!report) phone.restart();
+      phone.signedOutByServer = !isSignedInAs(user.id);
+      await endSession("chosen");
+      return report;
+    },
+  };
+
+  async function carry(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    if (request.url === "/steps") {
+      const { date, steps } = JSON.parse(request.data);
+      phone.uploads.push(`${date} ${steps}`);
+    }
+    const fate = phone.network(request);
+    if (typeof fate === "object")
+      return { data: "<html>", headers: {}, statusText: "", config: request, ...fate };
+    if (fate === "appKilledBefore") return killed();
+    if (fate === "dropped") throw new Error("Network Error");
+    const response = await overHttp({ ...request, baseURL: server.url, proxy: false });
+    if (fate === "appKilledAfter") return killed();
+    if (fate === "replyLost") throw new Error("Network Error");
+    return response;
+  }
+
+  function launch() {
+    phone.health.initialized = false;
+    return createStepSync({
+      storage: phone.storage,
+      health: os === "ios" ? healthKit : healthConnect,
+      notifier: phone.notifier,
+      now: () => server.clock.now() + phone.clockError,
+      zone: () => phone.zone,
+      wantsWarning: (kind) => phone.toggles[kind],
+      putSteps,
+      fetchLeagues: async (userId) => (phone.leagues = (await fetchHome(userId)).leagues),
+      knownLeagues: () => phone.leagues,
+    });
+  }
+
+  let app = launch();
+  return phone;
+}
+
+export type TestPhone = ReturnType<typeof testPhone>;

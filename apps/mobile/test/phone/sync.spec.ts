@@ -1,0 +1,191 @@
+import { describe, expect, test } from "vitest";
+import { boardOf, historyOf, lobbyOf, memberOf, startedWith } from "../../../server/test/leagues";
+import { feb, setUp } from "./support/scene";
+
+describe.each(["ios", "android"] as const)("reading on %s", (os) => {
+  test("steps that reach the store overnight count before the close", async () => {
+    const { ana, ben, walk, syncAt } = await setUp(os);
+    const league = await startedWith([ana, ben]);
+    walk(3900, 1, "09:00");
+    await syncAt(1, "18:00");
+    walk(2300, 1, "21:00");
+    await syncAt(2, "08:00");
+    await syncAt(2, "12:00");
+    expect((await historyOf(ana, league, ana))[0]).toMatchObject({ steps: 6200, result: "met" });
+  });
+
+  test("Helsinki to Lisbon: a walk at 23:00 there is Tuesday's, also after a restart", async () => {
+    const { phone, walk, syncAt, stored } = await setUp(os, "Europe/Helsinki");
+    walk(6000, 8, "09:00");
+    await syncAt(8, "10:00");
+    phone.zone = "Europe/Lisbon";
+    phone.restart();
+    walk(500, 8, "23:00");
+    expect((await syncAt(8, "23:30")).today).toEqual({ date: "2027-02-09", steps: 500 });
+    expect(await stored()).toEqual({ 8: 6000, 9: 500 });
+  });
+
+  test("a phone that may not read sends nothing, and catches up once it may", async () => {
+    const { ana, ben, phone, walk, syncAt, stored } = await setUp(os);
+    const league = await lobbyOf([ana, ben]);
+    phone.health.allows.steps = false;
+    walk(4000, 1, "08:30");
+    await syncAt(1, "09:00");
+    expect(memberOf(await boardOf(ben, league), ana).syncedAt).toBeNull();
+    phone.health.allows.steps = true;
+    await syncAt(2, "09:00");
+    expect(await stored()).toEqual({ 1: 4000 });
+    expect(memberOf(await boardOf(ben, league), ana).syncedAt).not.toBeNull();
+  });
+});
+
+describe("the dates of a sync", () => {
+  test("reach back to the last sync, and to a journey's start when asked", async () => {
+    const { walk, syncAt, stored } = await setUp();
+    for (const day of [1, 5, 12, 20]) walk(day * 100, day, "09:00");
+    await syncAt(5, "10:00");
+    await syncAt(20, "10:00");
+    expect(await stored()).toEqual({ 5: 500, 12: 1200, 20: 2000 });
+    await syncAt(20, "10:01", "2027-02-01");
+    expect(await stored()).toEqual({ 1: 100, 5: 500, 12: 1200, 20: 2000 });
+  });
+
+  test("include a day that an outage holds open, on a phone that has never heard of it", async () => {
+    const { server, ana, ben, walk, syncAt } = await setUp();
+    const league = await startedWith([ana, ben]);
+    walk(7000, 1, "09:00");
+    await server.restart(feb(6, "09:00"));
+    await syncAt(6, "09:30");
+    expect((await historyOf(ana, league, ana))[0]).toMatchObject({ steps: 7000, result: "pending" });
+  });
+
+  test("are right again after the phone's clock was set a year ahead", async () => {
+    const { phone, walk, syncAt, stored, goOffline, thenNetwork } = await setUp();
+    walk(1000, 1, "08:00");
+    goOffline();
+    await syncAt(1, "09:00");
+    thenNetwork();
+    phone.clockError = 365 * 86_400_000;
+    await phone.sync();
+    phone.clockError = 0;
+    walk(2000, 1, "10:00");
+    expect((await syncAt(1, "11:00")).today).toEqual({ date: "2027-02-01", steps: 3000 });
+    expect(await stored()).toEqual({ 1: 3000 });
+  });
+
+  test("a sync each minute sends only what changed", async () => {
+    const { phone, walk, syncAt } = await setUp();
+    walk(1000, 1, "08:00");
+    await syncAt(1, "09:00");
+    await syncAt(1, "09:01");
+    walk(80, 1, "09:01");
+    await syncAt(1, "09:02");
+    expect(phone.uploads).toEqual(["2027-02-01 1000", "2027-02-01 1080"]);
+  });
+});
+
+describe("the queue", () => {
+  async function withTwoDaysQueued() {
+    const test = await setUp();
+    test.goOffline();
+    test.walk(1000, 1, "08:00");
+    await test.syncAt(1, "09:00");
+    test.walk(500, 1, "10:00");
+    test.walk(700, 2, "08:00");
+    expect(await test.syncAt(2, "09:00")).toMatchObject({ unsentSteps: 2200, upToDate: false });
+    // From here on, only the queue can supply the counts.
+    test.phone.health.locked = true;
+    test.phone.restart();
+    return test;
+  }
+
+  test("survives a restart, and holds one entry per date, oldest first", async () => {
+    const { phone, syncAt, thenNetwork } = await withTwoDaysQueued();
+    thenNetwork();
+    await syncAt(2, "09:05");
+    expect(phone.uploads).toEqual(["2027-02-01 1500", "2027-02-02 700"]);
+  });
+
+  test("survives a 401, and is not sent under the next account", async () => {
+    const { server, ana, ben, phone, syncAt, thenNetwork, stored } = await withTwoDaysQueued();
+    thenNetwork();
+    await ana.post("/auth/sign-out");
+    await syncAt(2, "09:05");
+    expect(phone.signedOutByServer).toBe(true);
+    phone.account = ben;
+    await syncAt(2, "09:06");
+    phone.account = await server.signIn("Ana");
+    await syncAt(2, "09:07");
+    expect([await stored(ben), await stored(ana)]).toEqual([{}, { 1: 1500, 2: 700 }]);
+  });
+
+  test.each([200, 400, 403, 404, 500, 502])(
+    "keeps an entry that got a page with status %i",
+    async (status) => {
+      const { syncAt, thenNetwork, stored } = await withTwoDaysQueued();
+      thenNetwork({ status });
+      await syncAt(2, "09:05");
+      expect(await stored()).toEqual({ 2: 700 });
+      await syncAt(2, "09:06");
+      expect(await stored()).toEqual({ 1: 1500, 2: 700 });
+    },
+  );
+
+  test("drops an entry that the server calls invalid, and takes a sane count later", async () => {
+    const { phone, walk, syncAt, stored } = await setUp();
+    walk(400_000, 1, "08:00");
+    walk(700, 2, "08:00");
+    expect(await syncAt(2, "09:00")).toMatchObject({ refused: true, unsentSteps: 0, retryInMs: null });
+    expect(await stored()).toEqual({ 2: 700 });
+    phone.health.walks[0].steps = 4000;
+    expect((await syncAt(2, "09:01")).upToDate).toBe(true);
+    expect(await stored()).toEqual({ 1: 4000, 2: 700 });
+  });
+
+  test("honours Retry-After, across a restart", async () => {
+    const { phone, syncAt, thenNetwork, stored } = await withTwoDaysQueued();
+    thenNetwork({ status: 429, headers: { "retry-after": "120" } });
+    expect((await syncAt(2, "09:05")).retryInMs).toBe(120_000);
+    phone.restart();
+    await syncAt(2, "09:06");
+    expect(phone.uploads).toHaveLength(1);
+    await syncAt(2, "09:07");
+    expect(await stored()).toEqual({ 1: 1500, 2: 700 });
+  });
+
+  test("backs off from two seconds to five minutes", async () => {
+    const { phone } = await withTwoDaysQueued();
+    const seconds = [];
+    for (let attempt = 0; attempt < 10; attempt++) seconds.push((await phone.sync()).retryInMs / 1000);
+    expect(seconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+  });
+
+  test.each(["{", '{"days":7}'])("starts afresh from damaged storage: %s", async (damaged) => {
+    const { ana, phone, walk, syncAt, stored } = await setUp();
+    phone.storage.items.set(`steps:${ana.user.id}`, damaged);
+    walk(1000, 1, "08:00");
+    await syncAt(1, "09:00");
+    expect(await stored()).toEqual({ 1: 1000 });
+  });
+
+  test("sends even when the disk is full", async () => {
+    const { phone, walk, syncAt, stored } = await setUp();
+    phone.storage.setItem = () => Promise.reject(new Error("SQLITE_FULL"));
+    walk(1000, 1, "08:00");
+    await syncAt(1, "09:00");
+    expect(await stored()).toEqual({ 1: 1000 });
+  });
+
+  test("signing out leaves no counts on the phone, and loses none", async () => {
+    const { ana, phone, syncAt, thenNetwork, stored } = await withTwoDaysQueued();
+    await phone.sync();
+    await phone.app.signOut();
+    expect([...phone.storage.items.values()].join()).not.toContain("steps");
+    phone.health.locked = false;
+    thenNetwork();
+    await syncAt(9, "09:00");
+    expect(await stored()).toEqual({ 1: 1500, 2: 700 });
+    await phone.app.forget(ana.user.id);
+    expect([...phone.storage.items.keys()].join()).not.toContain(ana.user.id);
+  });
+});
