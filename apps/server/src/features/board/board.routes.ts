@@ -18,8 +18,8 @@ import { buildBoard } from "./board.view";
 import { daysView } from "./days.view";
 
 const MAX_CACHED_BYTES = 48 * 1024 * 1024;
-/** An answer also keeps its compressed copy, its key and its tag. */
-const cachedBytes = (answer: Answer): number => Math.ceil(answer.body.length * 1.3) + 512;
+/** An answer also keeps its compressed copy, and a small one the pooled memory around it. */
+const cachedBytes = (answer: Answer): number => Math.ceil(answer.body.length * 1.3) + Buffer.poolSize;
 
 const querystring = z.object({ day: typedNumber("Day", 1, CUSTOM_RANGE.durationDays[1]).optional() });
 

@@ -28,7 +28,13 @@ export function userView(user: UserRow): User {
 }
 
 export async function findOrCreateUser(trx: Trx, email: string, now: number): Promise<UserRow> {
-  const found = await trx.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+  // The lock waits out a deletion of the account, after which the address starts afresh.
+  const found = await trx
+    .selectFrom("users")
+    .selectAll()
+    .where("email", "=", email)
+    .forKeyShare()
+    .executeTakeFirst();
   if (found) return found;
   const user: UserRow = {
     id: randomUUID(),
