@@ -1,4 +1,6 @@
 import { expect, test } from "vitest";
+import { startServer } from "../src/server";
+import { createClient } from "./client";
 import { ok } from "./harness";
 import {
   boardOf,
@@ -7,6 +9,7 @@ import {
   memberOf,
   playDay,
   signInAll,
+  signInCrowd,
   startedWith,
   unitOf,
   walk,
@@ -266,4 +269,31 @@ test("leaving after a deadline closes that day first, and a host who leaves stil
   expect((await ok(ana.get("/leagues"))).leagues).toMatchObject([
     { league: { hostId: ana.user.id }, me: null },
   ]);
+});
+
+test("across noon and two servers, exactly the uploads stamped in time are in the close", async () => {
+  let now = Date.parse("2027-02-01T08:00:00Z");
+  let step = 0;
+  // Once set going, the clock moves whenever anyone looks at it, so noon falls among the uploads.
+  const clock = () => (now += step);
+  const server = await serverForTest({ clock });
+  const crowd = await signInCrowd(server, 10);
+  const league = await startedWith(crowd);
+  const other = await startServer(server.context.config, { db: server.db, clock, tickMs: 5 });
+  const noon = closeOf(league, 1);
+  now = noon - 400;
+  const inTime = await Promise.all(
+    crowd.map(async (player, index) => {
+      const phone = createClient(index % 2 ? server.url : other.url, player.token);
+      let steps = 0;
+      while (Date.parse((await walk(phone, "2027-02-01", steps + 1)).syncedAt) < noon) {
+        steps++;
+        step = 1;
+      }
+      return steps;
+    }),
+  ).finally(() => other.close());
+  const board = await boardOf(crowd[0]!, league);
+  expect(crowd.map((player) => unitOf(board, player).totalSteps)).toEqual(inTime);
+  expect(Math.max(...inTime)).toBeGreaterThan(0);
 });
