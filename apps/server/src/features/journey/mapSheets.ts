@@ -16,6 +16,8 @@ import { boxAround, pointAt, type Box } from "./atlas/geometry";
 
 /** By level, the least road that is drawn, as Natural Earth ranks them. */
 const ROAD_RANKS = [0, 0, 0, 0, 3, 6, 9, 12];
+/** By level, the least place that is named. */
+const POPULATIONS = [200_000, 100_000, 20_000, 5_000, 1_000, 0, 0, 0];
 const MAIN_ROAD_RANK = 6;
 /** Places are thinned to one in each square of a grid with this many a side. */
 const PLACE_GRID = { coarse: 28, finest: 90 };
@@ -93,10 +95,10 @@ function drawRoads({ roads }: Atlas, sheet: Sheet, isWanted: (rank: number) => b
   return svgPath(sheet, lines, 2);
 }
 
-function drawPlaces({ places }: Atlas, sheet: Sheet): MapSheet["places"] {
+function drawPlaces({ places }: Atlas, sheet: Sheet, leastPopulation: number): MapSheet["places"] {
   const grid = PLACE_GRID[sheet.detail];
   const squares = new Map<number, Dot & { id: number; prominence: number }>();
-  for (const id of places.index.search(...sheet.box)) {
+  for (const id of places.index.search(...sheet.box, (id) => places.populationOf(id) >= leastPopulation)) {
     const { x, y } = sheet.dotOf(places.pointOf(id));
     const square = Math.floor((y / SHEET_EXTENT) * grid) * (grid + 1) + Math.floor((x / SHEET_EXTENT) * grid);
     const prominence = places.prominenceOf(id);
@@ -114,6 +116,6 @@ export function drawSheet(atlas: Atlas, id: SheetId): MapSheet {
     land: drawLand(atlas, sheet),
     mainRoads: drawRoads(atlas, sheet, (rank) => rank <= Math.min(leastRank, MAIN_ROAD_RANK)),
     otherRoads: drawRoads(atlas, sheet, (rank) => rank > MAIN_ROAD_RANK && rank <= leastRank),
-    places: drawPlaces(atlas, sheet),
+    places: drawPlaces(atlas, sheet, at(POPULATIONS, id.level)),
   };
 }

@@ -1,4 +1,11 @@
-import { pathMeters, splitPath, type LatLng, type RouteStop } from "@step-league/core";
+import {
+  distanceMeters,
+  legsOf,
+  pathMeters,
+  splitPath,
+  type LatLng,
+  type RouteStop,
+} from "@step-league/core";
 import { at } from "./atlas/files";
 import { closestApproach } from "./atlas/geometry";
 import { bestOf, type Places } from "./atlas/places";
@@ -13,9 +20,17 @@ const HUB_METERS = 30_000;
 
 type RouteEnds = { start: number | undefined; destination: number | undefined };
 
-/** The part of a path between two shares of its length. */
-function partOf(path: LatLng[], from: number, to: number): LatLng[] {
-  return splitPath(splitPath(path, to).behind, from / to).ahead;
+/** Measures a path once, and then cuts out its part between any two distances. */
+function cutterOf(path: LatLng[]): (fromMeters: number, toMeters: number) => LatLng[] {
+  let total = 0;
+  const reached = [0, ...legsOf(path).map((ends) => (total += distanceMeters(...ends)))];
+  return (from, to) => {
+    const first = reached.findLastIndex((meters) => meters <= from);
+    const last = reached.findIndex((meters) => meters >= to);
+    const [start, end] = [at(reached, first), at(reached, last)];
+    const { behind } = splitPath(path.slice(first, last + 1), (to - start) / (end - start));
+    return splitPath(behind, (from - start) / (to - start)).ahead;
+  };
 }
 
 /** A place near each tenth of the route, where there is one, and the destination last. */
@@ -25,6 +40,7 @@ export function chooseStops(
   routeMeters: number,
   ends: RouteEnds,
 ): RouteStop[] {
+  const cut = cutterOf(path);
   const leeway = routeMeters * LEEWAY;
   const corridor = Math.max(MIN_CORRIDOR_METERS, Math.min(MAX_CORRIDOR_METERS, leeway));
   const usedNames = new Set(
@@ -33,7 +49,7 @@ export function chooseStops(
   const chosen: { id: number; atMeters: number }[] = [];
 
   for (const mark of MARKS) {
-    const part = partOf(path, mark - LEEWAY, mark + LEEWAY);
+    const part = cut(mark * routeMeters - leeway, mark * routeMeters + leeway);
     const candidates = places
       .within(splitPath(part, 0.5).at, leeway + corridor)
       .map(({ id }) => ({ id, ...closestApproach(part, places.pointOf(id)) }))

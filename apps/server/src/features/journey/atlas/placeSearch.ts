@@ -52,18 +52,18 @@ export class PlaceSearch {
     const consider = (id: number, bonus: number): void => {
       if (!inArea[at(this.places.columns.areaIds, id)]) return;
       const score = this.places.prominenceOf(id) + bonus;
-      if (score <= (best.find((other) => other.id === id) ?? best[RESULTS - 1] ?? { score: -Infinity }).score)
-        return;
+      if (score <= (best[RESULTS - 1]?.score ?? -Infinity)) return;
+      if (best.some((other) => other.id === id && other.score >= score)) return;
       best = [...best.filter((other) => other.id !== id), { id, score }]
         .sort((a, b) => b.score - a.score)
         .slice(0, RESULTS);
     };
-    this.names.forEachMatch(name, (id, before, after) => {
+    this.names.forEachWord(name, (id, before, after) => {
       if (before === "\n") consider(id, after === "\n" ? WHOLE_NAME_BONUS : 0);
-      else if (before === " ") consider(id, -LATER_WORD_PENALTY);
+      else consider(id, -LATER_WORD_PENALTY);
     });
     const isEdge = (character: string): boolean => character === "\n" || character === "\t";
-    this.otherNames.forEachMatch(name, (id, before, after) => {
+    this.otherNames.forEachWord(name, (id, before, after) => {
       if (isEdge(before)) consider(id, isEdge(after) ? WHOLE_NAME_BONUS / 2 : -OTHER_NAME_PENALTY);
     });
     return best.map(({ id }) => id);

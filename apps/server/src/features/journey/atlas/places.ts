@@ -15,6 +15,8 @@ export type PlaceFacts = LatLng &
     namesakes: number;
   };
 
+const KIND_BONUS = { quarter: -0.7, town: 0, regionalCapital: 0.2, capital: 0.7 };
+
 /** The place list. A place's id is its row. */
 export class Places {
   readonly index: Flatbush;
@@ -44,8 +46,7 @@ export class Places {
 
   /** Orders places by how well known they are likely to be: one step is ten times the people. */
   prominenceOf(id: number): number {
-    const bonus = { quarter: -0.7, town: 0, regionalCapital: 0.2, capital: 0.7 };
-    return Math.log10(this.populationOf(id) + 100) + bonus[at(PLACE_KINDS, at(this.columns.kinds, id))];
+    return Math.log10(this.populationOf(id) + 100) + KIND_BONUS[at(PLACE_KINDS, at(this.columns.kinds, id))];
   }
 
   factsOf(id: number): PlaceFacts {

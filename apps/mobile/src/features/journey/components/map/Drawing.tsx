@@ -102,9 +102,9 @@ export function Drawing({ sheet, size, camera, live, walked, ahead, pins }: Draw
           <Path d={lineOf(walked)} stroke={colors.brand} strokeWidth={4} />
         </G>
       </Svg>
-      {labels.map(({ name, x, y, strong }, index) => (
+      {labels.map(({ name, x, y, strong }) => (
         <View
-          key={index}
+          key={`${name} ${x} ${y}`}
           className="absolute items-center"
           style={{
             left: (width - LABEL.width) / 2 + x,
