@@ -94,10 +94,13 @@ test("nothing of the person is left in any table or any answer", async () => {
   await ok(
     zed.put("/plans/2027-02-02", { walks: [{ id: "w", start: "2027-02-02T15:00:00Z", minutes: 30 }] }),
   );
+  const place = async (name) => (await ok(zed.get(`/places?q=${name}`))).places[0];
+  const trip = { from: await place("London"), to: await place("Oxford"), date: "2027-02-02" };
+  const journey = await ok(zed.post("/journeys", trip, key()));
 
   const { emailKey } = await server.db.selectFrom("signInCodes").select("emailKey").executeTakeFirstOrThrow();
   const traces = new RegExp(
-    `zephyrine|quill|Reykjavik|${zed.user.id}|${photoUrl.split("/").pop()}|${emailKey}`,
+    `zephyrine|quill|Reykjavik|${zed.user.id}|${photoUrl.split("/").pop()}|${emailKey}|${journey.id}`,
     "i",
   );
   const leagues = [finished, left, duos, hosted, removedFrom];

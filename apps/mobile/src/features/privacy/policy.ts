@@ -22,7 +22,7 @@ export const POLICY: { title: string; points: string[] }[] = [
   {
     title: "Who sees what",
     points: [
-      "Players and the host of your league see your name, photo, daily steps, their source, your passes and when you last synced. The host can export the results.",
+      "Players and the host of your league see your name, photo, daily steps, their source, your passes and when you last synced. Before the start, the host is told if your time zone cuts your days short. The host can export the results.",
       "Anyone with the league's code sees your name, photo, daily steps, kind of device and passes, without signing in. In Settings you can appear on that live page as “Player 7”, with no photo.",
       "No other player sees your e-mail, plans or journeys.",
     ],
@@ -31,7 +31,7 @@ export const POLICY: { title: string; points: string[] }[] = [
     title: "What stays on your phone",
     points: [
       "Your calendar is read only to fit walks around meetings, and your walks are added to it. Meetings are never sent.",
-      "Your location only centres the journey map. A journey starts from a town that you confirm.",
+      "Your rough location is read only when you ask to centre the journey map. The server learns which large square of the map you look at, and the town that you choose to start from.",
     ],
   },
   {
@@ -45,7 +45,8 @@ export const POLICY: { title: string; points: string[] }[] = [
     title: "Deleting your account",
     points: [
       "Choose Delete account in Settings, in the app or on the web. Your e-mail, name, photo, synced steps, plans, journeys and sign-ins are erased at once.",
-      "The step counts in league results stay, under “Former player”. Transaction ids stay, tied to nobody, so that a receipt can't be used twice.",
+      "The step counts in league results stay, under “Former player”. A duo or team named after you gets a number; a league keeps its name. Transaction ids stay, tied to nobody, so that a receipt can't be used twice.",
+      "Walks already in your calendar stay there.",
       "The server's automatic backups keep a copy for up to 30 days. Whoever runs it may keep backups of their own.",
     ],
   },

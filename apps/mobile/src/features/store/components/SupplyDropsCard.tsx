@@ -1,3 +1,4 @@
+import { DROPS_PER_PACK, SUPPLY_DROP_METERS } from "@step-league/core";
 import type { ReactElement } from "react";
 import { Button } from "@/shared/components/ui/Button";
 import { plural } from "@/shared/format/numbers";
@@ -11,13 +12,13 @@ export function SupplyDropsCard({ shop, owned, checkout }: OfferProps): ReactEle
       icon="cube-outline"
       color="gold"
       title="Supply Drops"
-      kind="Pack of 3"
+      kind={`Pack of ${DROPS_PER_PACK}`}
       owned={owned.supplyDrops > 0 ? `You have ${plural(owned.supplyDrops, "drop")}` : null}
-      description="Each drop carries your backpacker 1 km along a journey. Drops never count in a league."
+      description={`Each drop carries your backpacker ${SUPPLY_DROP_METERS / 1000}\u00A0km along a journey. Drops never count in a league.`}
     >
       {shop && price ? (
         <Button
-          label={`Buy 3 drops for ${price}`}
+          label={`Buy ${DROPS_PER_PACK} drops for ${price}`}
           variant="secondary"
           loading={checkout.running === "supply_drops_3"}
           onPress={() => checkout.buy(shop, { sku: "supply_drops_3" })}

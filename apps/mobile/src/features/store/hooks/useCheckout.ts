@@ -1,5 +1,6 @@
-import type { Sku } from "@step-league/core";
+import { DROPS_PER_PACK, type Sku } from "@step-league/core";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { messageOf } from "@/shared/api/ApiError";
 import { queryClient } from "@/shared/api/queryClient";
 import { toast } from "@/shared/components/feedback/toast";
@@ -23,26 +24,40 @@ const THANKS: Record<Sku, string> = {
   league_pro: "League Pro is yours.",
   host_pro_monthly: "Host Pro is on.",
   host_pro_yearly: "Host Pro is on.",
-  supply_drops_3: "3 Supply Drops added.",
+  supply_drops_3: `${DROPS_PER_PACK} Supply Drops added.`,
 };
 
-function keepTrying(): void {
-  toast.info("Your purchase is saved and not confirmed yet. We'll keep trying, and you won't pay twice.");
+/** What to tell the buyer; nothing when they cancelled. */
+type News = { tone: keyof typeof toast; message: string } | null;
+
+function keepTrying(): News {
   void queryClient.invalidateQueries({ queryKey: deliveryKey });
+  const message = "Your purchase is saved and not confirmed yet. We'll keep trying, and you won't pay twice.";
+  return { tone: "info", message };
 }
 
 /** Buys, spends and restores, and says how it went. */
 export function useCheckout(onGranted?: () => void): Checkout {
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: ({ work }: { action: Action; work: () => Promise<void> }) => work(),
+  const {
+    mutate,
+    isPending,
+    variables,
+    data: news,
+  } = useMutation({
+    mutationFn: ({ work }: { action: Action; work: () => Promise<News> }) => work(),
     onError: (error) => toast.error(messageOf(error)),
   });
-  const run = (action: Action, work: () => Promise<void>): void => {
+  // After drawing, because a sheet that the purchase closes would take its toast with it.
+  useEffect(() => {
+    if (news) toast[news.tone](news.message);
+  }, [news]);
+
+  const run = (action: Action, work: () => Promise<News>): void => {
     if (!isPending) mutate({ action, work });
   };
-  const granted = (message: string): void => {
+  const granted = (message: string): News => {
     onGranted?.();
-    toast.success(message);
+    return { tone: "success", message };
   };
 
   return {
@@ -50,21 +65,19 @@ export function useCheckout(onGranted?: () => void): Checkout {
     buy: ({ billing, accountId }, order) =>
       run(order.sku, async () => {
         const outcome = await buy(billing, accountId, order);
-        if (outcome === "granted") granted(order.leagueId ? LEAGUE_UPGRADED : THANKS[order.sku]);
-        if (outcome === "credited") granted("That league is gone, so League Pro is kept as a credit.");
-        if (outcome === "waiting") keepTrying();
+        if (outcome === "granted") return granted(order.leagueId ? LEAGUE_UPGRADED : THANKS[order.sku]);
+        if (outcome === "credited") return granted("That league is gone, so League Pro is kept as a credit.");
+        return outcome === "waiting" ? keepTrying() : null;
       }),
     spendCredit: (leagueId) =>
-      run("credit", async () => {
-        await spendCredit(leagueId);
-        granted(LEAGUE_UPGRADED);
-      }),
+      run("credit", () => spendCredit(leagueId).then(() => granted(LEAGUE_UPGRADED))),
     restore: ({ billing, accountId }) =>
       run("restore", async () => {
         const outcomes = await deliverAll(accountId, await billing.restore());
-        if (outcomes.includes("waiting")) keepTrying();
-        else if (outcomes.some((outcome) => outcome !== "refused")) toast.success("Purchases restored.");
-        else toast.info("Nothing more to restore. All that you own is shown here.");
+        if (outcomes.includes("waiting")) return keepTrying();
+        return outcomes.some((outcome) => outcome !== "refused")
+          ? { tone: "success", message: "Purchases restored." }
+          : { tone: "info", message: "Nothing more to restore. All that you own is shown here." };
       }),
   };
 }
