@@ -3,6 +3,17 @@ import { defineConfig } from "vitest/config";
 
 const api = { include: ["apps/server/test/*.test.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
 
+const operating = {
+  ...api,
+  globalSetup: "apps/server/test/operating/support/build.ts",
+  expect: { poll: { timeout: 60_000 } },
+};
+
+/** The tests for both engines, and those in this engine's own folder. */
+function operatingOn(engine: string): string[] {
+  return ["apps/server/test/operating/*.test.ts", `apps/server/test/operating/${engine}/*.test.ts`];
+}
+
 export default defineConfig({
   test: {
     projects: [
@@ -13,6 +24,15 @@ export default defineConfig({
       },
       { test: { ...api, name: "api-sqlite" } },
       { test: { ...api, name: "api-postgres", env: { TEST_ENGINE: "postgres" } } },
+      { test: { ...operating, name: "operating-sqlite", include: operatingOn("sqlite") } },
+      {
+        test: {
+          ...operating,
+          name: "operating-postgres",
+          include: operatingOn("postgres"),
+          env: { TEST_ENGINE: "postgres" },
+        },
+      },
       {
         test: {
           name: "e2e",

@@ -1,0 +1,90 @@
+import { sql } from "kysely";
+import { pino } from "pino";
+import { expect, test } from "vitest";
+import { engineOf, type Db } from "../src/db/database";
+import { MINUTE_MS } from "../src/lib/time";
+import { ok } from "./harness";
+import {
+  boardOf,
+  closeOf,
+  create,
+  memberOf,
+  playDay,
+  signInAll,
+  SPRINT,
+  startedWith,
+  unitOf,
+  walk,
+} from "./leagues";
+import { refusal, serverForTest } from "./support";
+
+/** SQLite is held to its present size. PostgreSQL raises its own disk_full for new leagues. */
+async function fillDisk(db: Db) {
+  if (engineOf(db) === "sqlite") {
+    await sql`pragma max_page_count = 1`.execute(db);
+    return () => sql`pragma max_page_count = 1000000`.execute(db);
+  }
+  await sql`create function disk_full() returns trigger language plpgsql as 'begin raise disk_full; end'`.execute(
+    db,
+  );
+  await sql`create trigger disk_full before insert on leagues execute function disk_full()`.execute(db);
+  return () => sql`drop trigger disk_full on leagues`.execute(db);
+}
+
+test("a full disk refuses writes with a 503 and keeps serving reads, and writes work again once there is room", async () => {
+  const server = await serverForTest({ log: pino({ enabled: false }) });
+  const [ana] = await signInAll(server, "Ana");
+  const first = await create(ana);
+  const makeRoom = await fillDisk(server.db);
+
+  let created = 1;
+  let answer;
+  while ((answer = await ana.post("/leagues", SPRINT)).status === 200) created++;
+  expect(answer).toMatchObject(
+    refusal(503, "UNAVAILABLE", { message: expect.stringContaining("disk is full") }),
+  );
+  expect((await boardOf(ana, first)).league.id).toBe(first.id);
+
+  await makeRoom();
+  await create(ana);
+  expect((await ok(ana.get("/leagues"))).leagues).toHaveLength(created + 1);
+});
+
+test("a league that fails to close blocks no other, is logged and shows in /health, and closes fairly once mended", async () => {
+  const lines: { leagueId?: string }[] = [];
+  const log = pino({ level: "warn" }, { write: (line) => void lines.push(JSON.parse(line)) });
+  const server = await serverForTest({ log });
+  const [ana, ben] = await signInAll(server, "Ana", "Ben");
+  const [broken, sound] = [await startedWith([ana, ben]), await startedWith([ben, ana])];
+  expect((await server.guest.get("/health")).body).toEqual({
+    status: "ok",
+    database: "ok",
+    overdueLeagues: 0,
+  });
+
+  const obstacle = { leagueId: broken.id, dayIndex: 1, closesAt: 0, survivors: 0 };
+  await server.db.insertInto("closedDays").values(obstacle).execute();
+  await playDay(server, sound, 1, [
+    [ana, 5000],
+    [ben, 4000],
+  ]);
+  await server.tick();
+  expect(lines.map((line) => line.leagueId)).toContain(broken.id);
+  expect((await boardOf(ana, sound)).day.dayIndex).toBe(2);
+  expect(await ana.get(`/leagues/${broken.id}/board`)).toMatchObject(refusal(503, "UNAVAILABLE"));
+  expect((await ok(ana.get("/leagues"))).leagues).toHaveLength(2);
+  await walk(ben, "2027-02-01", 9000);
+
+  server.clock.set(closeOf(broken, 1) + 6 * MINUTE_MS);
+  expect(await server.guest.get("/health")).toMatchObject({
+    status: 200,
+    body: { status: "degraded", overdueLeagues: 1 },
+  });
+
+  await server.db.deleteFrom("closedDays").where("leagueId", "=", broken.id).execute();
+  server.clock.advance(MINUTE_MS);
+  await server.tick();
+  expect((await server.guest.get("/health")).body.status).toBe("ok");
+  const board = await boardOf(ana, broken);
+  expect([unitOf(board, ben).totalSteps, memberOf(board, ben).passesLeft]).toEqual([4000, 0]);
+});

@@ -1,0 +1,43 @@
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+import { migrate } from "../../src/db/migrate";
+import { createClient, ok } from "../client";
+import { PLAYED_VERSIONS, playedSite, recordOf } from "./support/played";
+import { allRows } from "./support/rows";
+import { createSite } from "./support/site";
+
+test.each(PLAYED_VERSIONS)("the database played on %s opens whole, and plays on", async (version) => {
+  const record = recordOf(version);
+  const site = await playedSite(process.env.TEST_ENGINE, version);
+  const { url } = await site.serve();
+
+  const rows = await site.inspect(allRows);
+  for (const [table, count] of Object.entries(record.rowCounts))
+    expect(rows[table], table).toHaveLength(count);
+  for (const { token, path, body } of record.answers) {
+    expect({ body: await ok(createClient(url, token).get(path)) }, path).toMatchObject({ body });
+  }
+
+  site.clock.set("2027-04-01T00:00:00Z");
+  const { leagues } = await ok(createClient(url, record.hostToken).get("/leagues"));
+  expect(leagues.map(({ league }) => league.state).sort()).toEqual([
+    "finished",
+    "finished",
+    "finished",
+    "lobby",
+  ]);
+});
+
+test("a newer database is refused, and left as it is", async () => {
+  const site = await createSite();
+  await site.inspect(async (db) => {
+    await migrate(db);
+    await sql`insert into kysely_migration values ('999-later', '2030-01-01T00:00:00.000Z')`.execute(db);
+  });
+  const rows = await site.inspect(allRows);
+  expect(await site.run([])).toMatchObject({
+    exit: 1,
+    stderr: expect.stringContaining("from a newer step-league"),
+  });
+  expect(await site.inspect(allRows)).toEqual(rows);
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import { SPRINT } from "../leagues";
+import { TODAY, TRIP, type Scene } from "./scene";
+
+export const CALLERS = ["guest", "stranger", "removed", "member", "host"] as const;
+
+export const OK = "ok";
+type Outcome = typeof OK | 400 | 401 | 403 | 404 | 409;
+type Outcomes = [guest: Outcome, stranger: Outcome, removed: Outcome, member: Outcome, host: Outcome];
+
+const ANYONE: Outcomes = [OK, OK, OK, OK, OK];
+const SIGNED_IN: Outcomes = [401, OK, OK, OK, OK];
+const NOT_REMOVED: Outcomes = [401, OK, 403, OK, OK];
+const MEMBERS: Outcomes = [401, 404, 404, OK, OK];
+const HOST: Outcomes = [401, 404, 404, 403, OK];
+/** The thing is the host's own, and no league's. */
+const OWNER: Outcomes = [401, 404, 404, 404, OK];
+/** The host is on a journey already. */
+const NOT_TRAVELLING: Outcomes = [401, OK, OK, OK, 409];
+/** A sign-in code works for whoever brings it first. */
+const FIRST_COMER: Outcomes = [OK, 400, 400, 400, 400];
+
+export interface Call {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+const none = () => ({});
+const body = (value: object) => () => ({ body: value });
+const lobby = (scene: Scene, more = {}) => ({ params: { id: scene.lobby.id, ...more } });
+const finished = (scene: Scene, more = {}) => ({ params: { id: scene.finished.id, ...more } });
+const live = (scene: Scene, more = {}) => ({ params: { code: scene.finished.code, ...more } });
+const journey = (scene: Scene) => ({ params: { id: scene.journeyId } });
+const walks = [
+  { id: "first", start: `${TODAY}T15:00:00Z`, minutes: 30, calendarEventId: "1", notificationId: "2" },
+];
+
+/** Every route of the API: who may call it, and a call that works for them. */
+// prettier-ignore
+export const ROUTES: Record<string, [Outcomes, (scene: Scene) => Call]> = {
+  "GET /health": [ANYONE, none],
+  "POST /auth/code": [ANYONE, () => ({ body: { email: `${randomUUID()}@example.com` } })],
+  "POST /auth/verify": [FIRST_COMER, (s) => ({ body: s.signIn })],
+  "POST /auth/sign-out": [SIGNED_IN, none],
+
+  "GET /me": [SIGNED_IN, none],
+  "PATCH /me": [SIGNED_IN, body({ displayName: "Ana" })],
+  "DELETE /me": [SIGNED_IN, none],
+  "PUT /me/photo": [SIGNED_IN, (s) => ({ body: { image: s.image } })],
+  "DELETE /me/photo": [SIGNED_IN, none],
+  "GET /photos/:id": [ANYONE, (s) => ({ params: { id: s.photoId } })],
+  "PUT /steps": [SIGNED_IN, body({ date: TODAY, steps: 5000, source: "phone", sourceName: "iPhone" })],
+
+  "GET /leagues": [SIGNED_IN, none],
+  "POST /leagues": [SIGNED_IN, body(SPRINT)],
+  "GET /schedule": [SIGNED_IN, () => ({ query: { startDate: TODAY, timezone: "UTC", durationDays: 7, viewerZone: "Asia/Tokyo" } })],
+  "GET /invites/:code": [NOT_REMOVED, (s) => ({ params: { code: s.lobby.code } })],
+  "POST /leagues/join": [NOT_REMOVED, (s) => ({ body: { code: s.lobby.code, unitId: s.emptyUnitId } })],
+
+  "GET /leagues/:id": [MEMBERS, lobby],
+  "GET /leagues/:id/board": [MEMBERS, lobby],
+  "GET /leagues/:id/days": [MEMBERS, finished],
+  "GET /leagues/:id/days/:n": [MEMBERS, (s) => finished(s, { n: 1 })],
+  "GET /leagues/:id/players/:membershipId": [MEMBERS, (s) => finished(s, { membershipId: s.finishedMembershipId })],
+  "GET /leagues/:id/recap": [MEMBERS, finished],
+  "POST /leagues/:id/leave": [MEMBERS, lobby],
+
+  "GET /leagues/:id/lobby": [HOST, lobby],
+  "PATCH /leagues/:id": [HOST, (s) => ({ ...lobby(s), body: { name: "Renamed" } })],
+  "DELETE /leagues/:id": [HOST, lobby],
+  "POST /leagues/:id/start": [HOST, lobby],
+  "POST /leagues/:id/pro": [HOST, lobby],
+  "POST /leagues/:id/balance": [HOST, (s) => ({ ...lobby(s), body: { unitCount: 2 } })],
+  "POST /leagues/:id/units": [HOST, (s) => ({ ...lobby(s), body: { name: "Another" } })],
+  "PATCH /leagues/:id/units/:unitId": [HOST, (s) => ({ ...lobby(s, { unitId: s.unitId }), body: { name: "Renamed" } })],
+  "DELETE /leagues/:id/units/:unitId": [HOST, (s) => lobby(s, { unitId: s.emptyUnitId })],
+  "PATCH /leagues/:id/members/:membershipId": [HOST, (s) => ({ ...lobby(s, { membershipId: s.otherMembershipId }), body: { unitId: s.emptyUnitId } })],
+  "DELETE /leagues/:id/members/:membershipId": [HOST, (s) => lobby(s, { membershipId: s.otherMembershipId })],
+  "DELETE /leagues/:id/removed/:removalId": [HOST, (s) => lobby(s, { removalId: s.removalId })],
+  "GET /leagues/:id/export.csv": [HOST, finished],
+  "POST /leagues/:id/rematch": [HOST, finished],
+
+  "GET /live/:code": [ANYONE, live],
+  "GET /live/:code/days/:n": [ANYONE, (s) => live(s, { n: 1 })],
+  "GET /live/:code/players/:membershipId": [ANYONE, (s) => live(s, { membershipId: s.finishedMembershipId })],
+  "GET /live/:code/recap": [ANYONE, live],
+
+  "GET /entitlements": [SIGNED_IN, none],
+  "GET /purchases/stores": [SIGNED_IN, none],
+  "POST /purchases": [SIGNED_IN, () => ({ body: { store: "local", sku: "league_pro", transactionId: randomUUID(), leagueId: undefined } })],
+
+  "GET /plans/:date": [SIGNED_IN, () => ({ params: { date: TODAY } })],
+  "PUT /plans/:date": [SIGNED_IN, () => ({ params: { date: TODAY }, body: { walks } })],
+
+  "GET /places": [SIGNED_IN, () => ({ query: { q: "Oxford" } })],
+  "POST /places/pick": [SIGNED_IN, body({ at: TRIP.to, withinMeters: 5000 })],
+  "GET /map/:level/:column/:row": [SIGNED_IN, () => ({ params: { level: 5, column: 15, row: 10 } })],
+  "POST /journeys/preview": [SIGNED_IN, body(TRIP)],
+  "POST /journeys": [NOT_TRAVELLING, body({ ...TRIP, date: TODAY })],
+  "GET /journeys/current": [SIGNED_IN, none],
+  "POST /journeys/:id/supply-drop": [OWNER, journey],
+  "POST /journeys/:id/abandon": [OWNER, journey],
+};
