@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconName } from "@/shared/components/ui/Icon";
 import { scene } from "../tokens";
+import { Tap } from "./Tap";
 
 interface ControlProps {
   icon: IconName;
@@ -12,14 +13,14 @@ interface ControlProps {
 
 function Control({ icon, label, onPress, loud = false }: ControlProps): ReactElement {
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} className="h-11 w-11 p-1 active:opacity-70">
+    <Tap aria-label={label} onPress={onPress} style={{ width: 44, height: 44, padding: 4 }}>
       <View
         className="flex-1 items-center justify-center rounded-full bg-card"
         style={{ boxShadow: scene.glassEdge }}
       >
         <Icon name={icon} size={18} color={loud ? "brand" : "ink"} />
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 

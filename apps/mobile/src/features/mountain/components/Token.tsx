@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconName } from "@/shared/components/ui/Icon";
 import { colors, type ColorName } from "@/shared/theme/tokens";
 import type { Standing } from "../services/climb";
 import { scene } from "../tokens";
+import { Tap } from "./Tap";
 
 /** Each standing has a ring, and those that are settled a sign as well, so colour is never alone. */
 const LOOKS: Record<Standing, { ring: ColorName; sign?: IconName }> = {
@@ -33,13 +34,7 @@ interface TokenProps {
 export function Token({ cell, standing, label, onPress, own = false, children }: TokenProps): ReactElement {
   const { ring, sign } = LOOKS[standing];
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="active:opacity-70"
-      style={{ width: cell, height: cell, padding: GAP }}
-    >
+    <Tap aria-label={label} onPress={onPress} style={{ width: cell, height: cell, padding: GAP }}>
       <View
         className="flex-1 items-center justify-center rounded-full bg-page"
         style={{
@@ -58,6 +53,6 @@ export function Token({ cell, standing, label, onPress, own = false, children }:
           <Icon name={sign} size={10} color="black" />
         </View>
       )}
-    </Pressable>
+    </Tap>
   );
 }

@@ -1,0 +1,138 @@
+import type { Locator, Page } from "playwright-core";
+import { expect, test } from "vitest";
+import { buy, signInCrowd, startedWith, walk } from "../apps/server/test/leagues";
+import { see, seriousAccessProblems, startApp } from "./support/app";
+import type { VisitOptions } from "./support/browser";
+import { fingersOn } from "./support/touch";
+
+const DAY_1 = "2027-02-01";
+const eventually = <T>(read: () => Promise<T>) => expect.poll(read, { timeout: 30_000 });
+
+/** Day 1 of a Sprint: Ana has 2,000 of 5,000, five are safe, and the rest have yet to move. */
+async function openMountain(players: number, options: VisitOptions) {
+  const app = await startApp();
+  const ana = await app.server.signIn("Ana");
+  const others = await signInCrowd(app.server, players - 1);
+  await buy(ana, "league_pro");
+  const league = await startedWith([ana, ...others], { playerCap: 100 });
+  await Promise.all([walk(ana, DAY_1, 2000), ...others.slice(0, 5).map((one) => walk(one, DAY_1, 6000))]);
+  const page = await app.open(`/league/${league.id}/board`, { as: ana, reducedMotion: "reduce", ...options });
+  const mountain = page.getByTestId("mountain");
+  await mountain.scrollIntoViewIfNeeded();
+  const me = mountain.getByRole("button", { name: "Ana (you)" });
+  await me.waitFor();
+  const press = (name: string) => mountain.getByRole("button", { name, exact: true }).click();
+  return { ana, page, mountain, me, press };
+}
+
+async function middleOf(locator: Locator) {
+  const box = await locator.boundingBox();
+  return box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : { x: NaN, y: NaN };
+}
+
+/** The land as it is on screen, whatever mix of drawing and sliding put it there. */
+const landOf = (page: Page) =>
+  page
+    .getByTestId("mountain-land")
+    .locator("g")
+    .first()
+    .evaluate((group: SVGGElement) => {
+      const { x, y, width } = group.getBoundingClientRect();
+      const panel = group.closest("[data-testid=mountain]")!.getBoundingClientRect();
+      return { x: Math.round(x - panel.x), y: Math.round(y - panel.y), width: Math.round(width) };
+    });
+
+const facesOf = (mountain: Locator) => mountain.getByRole("button", { name: /^(Walker|Ana)/ });
+
+async function overlaps(mountain: Locator) {
+  const boxes = await mountain
+    .getByRole("button", { name: /^(Walker|Ana|\+)/ })
+    .evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+  return boxes.filter((a) =>
+    boxes.some((b) => a !== b && Math.abs(a.x - b.x) < a.width - 1 && Math.abs(a.y - b.y) < a.height - 1),
+  ).length;
+}
+
+test("on a phone, fingers pinch and drag the mountain without fighting the list", async () => {
+  const { page, mountain, me, press } = await openMountain(40, { hasTouch: true, isMobile: true });
+  const fingers = await fingersOn(page);
+  const opening = await landOf(page);
+
+  // Until it is explored, a swipe up is for the standings.
+  const before = await middleOf(mountain);
+  await fingers.drag(before, { x: 0, y: -70 });
+  await eventually(async () => (await middleOf(mountain)).y).toBeLessThan(before.y - 20);
+  expect(await landOf(page)).toEqual(opening);
+  await mountain.evaluate((panel) => panel.scrollIntoView({ block: "center" }));
+  await mountain.hover();
+
+  const middle = await middleOf(mountain);
+  await fingers.pinch(middle, 30, 130);
+  await eventually(async () => (await landOf(page)).width).toBeGreaterThan(opening.width * 2);
+
+  const zoomed = await landOf(page);
+  await fingers.drag(middle, { x: -110, y: 0 });
+  await eventually(async () => (await landOf(page)).x).toBeLessThan(zoomed.x - 40);
+  await fingers.drag(middle, { x: 0, y: 130 });
+  await eventually(async () => (await landOf(page)).y).toBeGreaterThan(zoomed.y + 40);
+  expect(await middleOf(mountain)).toEqual(middle);
+
+  await fingers.drag(middle, { x: 0, y: 160 });
+  await me.waitFor({ state: "hidden" });
+  await press("Find me");
+  await eventually(async () => Math.abs((await middleOf(me)).x - middle.x)).toBeLessThan(30);
+
+  await me.tap();
+  await page.waitForURL(/\/player\//);
+  await see(page, "2,000");
+});
+
+test("a count opens into faces that never hide each other", async () => {
+  const { page, mountain, press } = await openMountain(100, {});
+  expect(await seriousAccessProblems(page)).toEqual([]);
+  const count = mountain.getByRole("button", { name: /^\+\d\d more, still to walk/ });
+  const atFirst = await facesOf(mountain).count();
+  expect(await overlaps(mountain)).toBe(0);
+
+  await count.click();
+  await eventually(() => facesOf(mountain).count()).toBeGreaterThan(atFirst);
+  for (let presses = 0; presses < 6; presses++) await press("Zoom in");
+  await eventually(() => mountain.getByRole("button", { name: /^\+/ }).count()).toBe(0);
+  expect(await facesOf(mountain).count()).toBeGreaterThan(25);
+  expect(await overlaps(mountain)).toBe(0);
+});
+
+test("on a desktop, the wheel, mouse and keys explore it, and a face glides up when steps arrive", async () => {
+  const viewport = { width: 1440, height: 900 };
+  const { ana, page, mountain, me, press } = await openMountain(8, {
+    viewport,
+    reducedMotion: "no-preference",
+  });
+  const opening = await landOf(page);
+  const start = await middleOf(me);
+
+  await page.mouse.move(start.x, start.y);
+  for (let notch = 0; notch < 5; notch++) await page.mouse.wheel(0, -120);
+  await eventually(async () => (await landOf(page)).width).toBeGreaterThan(opening.width * 2.5);
+
+  // A drag that starts on a face is not a click on it.
+  await me.hover();
+  const [grip, zoomed] = [await middleOf(me), await landOf(page)];
+  await page.mouse.down();
+  await page.mouse.move(grip.x, grip.y + 90, { steps: 6 });
+  await page.mouse.up();
+  await eventually(async () => (await landOf(page)).y).toBeGreaterThan(zoomed.y + 40);
+  expect(page.url()).toMatch(/board$/);
+
+  await mountain.getByRole("button", { name: "Find me" }).press("ArrowRight");
+  await eventually(async () => (await landOf(page)).x).toBeLessThan(zoomed.x - 40);
+
+  for (let presses = 0; presses < 5; presses++) await press("Zoom out");
+  await eventually(async () => (await landOf(page)).width).toBe(opening.width);
+
+  const walking = await middleOf(me);
+  await walk(ana, DAY_1, 5000);
+  await page.clock.fastForward(10_000);
+  await mountain.getByRole("button", { name: "Ana (you), safe" }).waitFor();
+  await eventually(async () => (await middleOf(me)).y).toBeLessThan(walking.y - 20);
+});
