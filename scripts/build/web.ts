@@ -4,19 +4,19 @@ import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { filesUnder } from "../lib/files";
 import { APP_DIR, runTool } from "../lib/tools";
-import { subsetIcons } from "./icons";
+import { trimLibraries } from "./trim";
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
-const ICON_SUBSET_DIR = join(APP_DIR, "icon-subset");
+const TRIMMED_DIR = join(APP_DIR, "trimmed");
 
 export async function buildWeb(outDir: string): Promise<void> {
-  await subsetIcons(ICON_SUBSET_DIR);
+  await trimLibraries(TRIMMED_DIR);
   const exported = await runTool("expo", ["export", "--platform", "web", "--output-dir", outDir], {
     cwd: APP_DIR,
     // The web app talks to the server that serves it, whatever address phone builds are given.
-    env: { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: "1", NODE_ENV: "production", ICON_SUBSET_DIR },
+    env: { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: "1", NODE_ENV: "production", TRIMMED_DIR },
   });
-  await rm(ICON_SUBSET_DIR, { recursive: true });
+  await rm(TRIMMED_DIR, { recursive: true });
   if (!exported) throw new Error("The web app did not build.");
   await Promise.all(
     filesUnder(outDir)

@@ -13,7 +13,7 @@ interface ControlProps {
 
 function Control({ icon, label, onPress, loud = false }: ControlProps): ReactElement {
   return (
-    <Tap aria-label={label} onPress={onPress} style={{ width: 44, height: 44, padding: 4 }}>
+    <Tap label={label} size={44} padding={4} onPress={onPress}>
       <View
         className="flex-1 items-center justify-center rounded-full bg-card"
         style={{ boxShadow: scene.glassEdge }}

@@ -1,11 +1,25 @@
-import type { ReactElement } from "react";
-import { Pressable, type ViewProps } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable } from "react-native";
 
-export interface TapProps extends ViewProps {
+export interface TapProps {
+  label: string;
+  size: number;
+  /** Between the touch target and what is drawn in it. */
+  padding: number;
   onPress: () => void;
+  children: ReactNode;
 }
 
 /** The delay keeps a drag that starts here from lighting it up. */
-export function Tap(props: TapProps): ReactElement {
-  return <Pressable role="button" unstable_pressDelay={100} className="active:opacity-70" {...props} />;
+export function Tap({ label, size, padding, ...props }: TapProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      unstable_pressDelay={100}
+      className="active:opacity-70"
+      style={{ width: size, height: size, padding }}
+      {...props}
+    />
+  );
 }

@@ -1,10 +1,17 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { TapProps } from "./Tap";
 
-/** A plain button. The web's Pressable renders whenever a pointer crosses it, as a drag does. */
-export function Tap({ onPress, ...props }: TapProps): ReactElement {
+/** The web's Pressable renders whenever a pointer crosses it, as a drag does. The title also names a face on hover. */
+export function Tap({ label, size, padding, onPress, children }: TapProps): ReactElement {
   return (
-    <View role="button" className="cursor-pointer active:opacity-70" {...props} {...{ onClick: onPress }} />
+    <button
+      type="button"
+      title={label}
+      onClick={() => onPress()}
+      className="relative box-border flex cursor-pointer flex-col items-stretch rounded-full border-0 bg-transparent active:opacity-70"
+      style={{ width: size, height: size, padding }}
+    >
+      {children}
+    </button>
   );
 }

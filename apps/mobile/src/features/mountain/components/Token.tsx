@@ -34,8 +34,9 @@ interface TokenProps {
 export function Token({ cell, standing, label, onPress, own = false, children }: TokenProps): ReactElement {
   const { ring, sign } = LOOKS[standing];
   return (
-    <Tap aria-label={label} onPress={onPress} style={{ width: cell, height: cell, padding: GAP }}>
+    <Tap label={label} size={cell} padding={GAP} onPress={onPress}>
       <View
+        aria-hidden
         className="flex-1 items-center justify-center rounded-full bg-page"
         style={{
           borderWidth: RING,
