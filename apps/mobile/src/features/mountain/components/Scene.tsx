@@ -8,7 +8,7 @@ import { withinBounds, type Frame, type Shot } from "../services/camera";
 import type { Climb } from "../services/climb";
 import { headCount } from "../services/crowds";
 import { layOut, type Marker } from "../services/markers";
-import { openingShot, shotInside, viewerShot } from "../services/shots";
+import { closerShot, openingShot, shotInside, viewerShot } from "../services/shots";
 import { describeClimb } from "../services/words";
 import { CampSign } from "./CampSign";
 import { Controls } from "./Controls";
@@ -44,7 +44,8 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
     camera.exploring.set(true);
     camera.flyTo(withinBounds(frame, shot));
   };
-  const zoom = (factor: number): void => explore({ ...camera.goal(), scale: camera.goal().scale * factor });
+  const zoomIn = (): void => explore(closerShot(frame, climb.parties, camera.goal()));
+  const zoomOut = (): void => explore({ ...camera.goal(), scale: camera.goal().scale / frame.zoomStep });
   const findMe = (): void => explore(viewerShot(frame, markers, camera.goal().scale));
 
   const draw = (marker: Marker): ReactElement => {
@@ -84,8 +85,8 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
           </Pin>
         ))}
         <Controls
-          onZoomIn={() => zoom(frame.zoomStep)}
-          onZoomOut={() => zoom(1 / frame.zoomStep)}
+          onZoomIn={zoomIn}
+          onZoomOut={zoomOut}
           onFindMe={climb.parties.some((party) => party.hasViewer) ? findMe : null}
         />
       </View>

@@ -1,7 +1,8 @@
 import { levelAt, withinBounds, type Frame, type Shot } from "./camera";
+import type { Party } from "./climb";
 import { FLAG_HEIGHT, partiesOf, type Marker } from "./markers";
 import { trailAt } from "./trail";
-import { clamp, SUMMIT, WORLD, type Point } from "./world";
+import { clamp, distance, SUMMIT, WORLD, type Point } from "./world";
 
 const OPENING_ZOOM = { min: 1.06, max: 1.3 };
 /** A panel this large shows the whole mountain well enough. */
@@ -55,6 +56,17 @@ export function viewerShot(frame: Frame, markers: Marker[], current: number): Sh
   return withinBounds(frame, { x, y, scale });
 }
 
+/** A step closer, toward the viewer or else whoever is nearest the middle, so that the button never zooms into bare rock. */
+export function closerShot(frame: Frame, parties: Party[], from: Shot): Shot {
+  const reach = Math.min(frame.width, frame.height) / 2 / from.scale;
+  const inView = parties
+    .map(({ height, hasViewer }) => ({ ...trailAt(height), hasViewer }))
+    .filter((place) => distance(place, from) < reach)
+    .sort((a, b) => Number(b.hasViewer) - Number(a.hasViewer) || distance(a, from) - distance(b, from));
+  const { x, y } = inView[0] ?? from;
+  return withinBounds(frame, { x, y, scale: from.scale * frame.zoomStep });
+}
+
 /** The next level at which a count gives up some of the faces that it stands for. */
 export function shotInside(frame: Frame, markers: Marker[], count: Marker, current: number): Shot {
   const inside = partiesOf(count.subject);
@@ -63,6 +75,7 @@ export function shotInside(frame: Frame, markers: Marker[], count: Marker, curre
   );
   const scale =
     frame.levels.find((one) => one > current && shownAt(frame, faces, one).length > 0) ?? frame.maxScale;
-  const { x, y } = shownAt(frame, faces, scale)[0] ?? trailAt(count.trailHeight);
+  const team = count.subject.kind === "party" ? shownAt(frame, faces, scale)[0] : undefined;
+  const { x, y } = team ?? trailAt(count.trailHeight);
   return withinBounds(frame, { x, y, scale });
 }
