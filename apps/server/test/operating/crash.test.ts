@@ -12,12 +12,7 @@ const DAYS = process.env.SOAK ? 25 : 3;
 const PLAYERS = 9;
 const CURVE = { durationDays: 30, startGoal: 1000, dailyIncrement: 10 };
 /** Each is a statement in the middle of a close's transaction. */
-const MID_CLOSE = [
-  'insert into "dayResults"',
-  'update "memberships"',
-  'insert into "closedDays"',
-  'update "units"',
-];
+const MID_CLOSE = ['insert into "dayResults"', 'update "memberships"', 'insert into "closedDays"'];
 
 const upload = (date: string, steps: number) => ({ date, steps, source: "phone", sourceName: "iPhone" });
 const drops = (transactionId: string) => ({ store: "local", sku: "supply_drops_3", transactionId });

@@ -88,8 +88,6 @@ export async function up(db: Db): Promise<void> {
       name text,
       position integer not null,
       "outOnDay" integer,
-      "totalSteps" integer not null,
-      "lastDaySteps" integer not null,
       primary key ("leagueId", id)
     ) ${clustered}`,
     `create table memberships (
@@ -138,6 +136,7 @@ export async function up(db: Db): Promise<void> {
       "dayIndex" integer not null,
       "unitId" text not null,
       steps integer not null,
+      "totalSteps" integer not null,
       result text not null,
       "payerId" text,
       primary key ("leagueId", "dayIndex", "unitId")

@@ -2,8 +2,9 @@ import { closeDay, closesAt, dateOfDay, type DayClose, type Hold, type Unit } fr
 import { insertMany, isAnyOf, updateMany } from "../../db/bulk";
 import type { Trx } from "../../db/database";
 import type { LeagueRow } from "../../db/tables";
-import { groupBy } from "../../lib/collections";
+import { groupBy, keyBy } from "../../lib/collections";
 import { seasonOf } from "../leagues/league.view";
+import { selectStandings } from "../leagues/standings";
 import { recordContributions } from "./contributions";
 
 interface Closed extends DayClose {
@@ -23,8 +24,7 @@ export async function closeOldestDays(trx: Trx, leagues: LeagueRow[], holds: Hol
       league,
       ...closeDay({ ...seasonOf(league), units: unitsOf.get(league.id) ?? [] }, (id) => stepsOf.get(id) ?? 0),
     }));
-    await saveResults(trx, closes, holds);
-    await saveStandings(trx, closes);
+    await save(trx, closes, holds);
     for (const { league, season, winnerUnitId } of closes) {
       league.closedDays = season.closedDays;
       if (winnerUnitId) Object.assign(league, { state: "finished", winnerUnitId });
@@ -39,50 +39,35 @@ async function loadUnits(trx: Trx, leagueIds: string[]): Promise<Map<string, Uni
     .select(["id", "unitId", "joinOrder", "passesLeft"])
     .where(isAnyOf(trx, "memberships.leagueId", leagueIds))
     .execute();
-  const rows = await trx
-    .selectFrom("units")
-    .select(["leagueId", "id", "outOnDay", "totalSteps", "lastDaySteps"])
-    .where(isAnyOf(trx, "units.leagueId", leagueIds))
-    .execute();
+  const rows = await selectStandings(trx, leagueIds).select("units.leagueId").execute();
   const playersOf = groupBy(players, (player) => player.unitId);
   const units = rows.map((unit) => Object.assign(unit, { players: playersOf.get(unit.id) ?? [] }));
   return groupBy(units, (unit) => unit.leagueId);
 }
 
-// The primary keys of these rows are a last defence against closing a day twice.
-async function saveResults(trx: Trx, closes: Closed[], holds: Hold[]): Promise<void> {
-  const days = closes.map(({ league, season, survivors }) => ({
-    leagueId: league.id,
-    dayIndex: season.closedDays,
-    closesAt: closesAt(league, season.closedDays, holds),
-    survivors,
-  }));
-  const results = closes.flatMap(({ league, season, judgements }) =>
-    judgements.map(({ unitId, steps, result, payerId }) => ({
-      leagueId: league.id,
-      dayIndex: season.closedDays,
-      unitId,
-      steps,
-      result,
-      payerId,
-    })),
-  );
-  await insertMany(trx, "closedDays", days);
-  await insertMany(trx, "dayResults", results);
-}
-
-async function saveStandings(trx: Trx, closes: Closed[]): Promise<void> {
-  const units = [];
+async function save(trx: Trx, closes: Closed[], holds: Hold[]): Promise<void> {
+  const days = [];
+  const results = [];
   const payers = [];
-  for (const { league, season, judgements } of closes) {
-    const payerOf = new Map(judgements.map(({ unitId, payerId }) => [unitId, payerId]));
-    for (const { id, outOnDay, totalSteps, lastDaySteps, players } of season.units) {
-      if (!payerOf.has(id)) continue;
-      units.push({ leagueId: league.id, id, outOnDay, totalSteps, lastDaySteps });
-      const payer = players.find((player) => player.id === payerOf.get(id));
-      if (payer) payers.push({ leagueId: league.id, id: payer.id, passesLeft: payer.passesLeft });
+  const fallen = [];
+  for (const { league, season, judgements, survivors } of closes) {
+    const leagueId = league.id;
+    const dayIndex = season.closedDays;
+    days.push({ leagueId, dayIndex, closesAt: closesAt(league, dayIndex, holds), survivors });
+    const judgementOf = keyBy(judgements, (judgement) => judgement.unitId);
+    for (const { id: unitId, outOnDay, totalSteps, players } of season.units) {
+      const judgement = judgementOf.get(unitId);
+      if (!judgement) continue;
+      const { steps, result, payerId } = judgement;
+      results.push({ leagueId, dayIndex, unitId, steps, totalSteps, result, payerId });
+      const payer = players.find((player) => player.id === payerId);
+      if (payer) payers.push({ leagueId, id: payer.id, passesLeft: payer.passesLeft });
+      if (outOnDay !== null) fallen.push({ leagueId, id: unitId, outOnDay });
     }
   }
-  await updateMany(trx, "units", ["leagueId", "id"], units);
+  // The primary keys of these two are a last defence against closing a day twice.
+  await insertMany(trx, "closedDays", days);
+  await insertMany(trx, "dayResults", results);
   await updateMany(trx, "memberships", ["leagueId", "id"], payers);
+  await updateMany(trx, "units", ["leagueId", "id"], fallen);
 }

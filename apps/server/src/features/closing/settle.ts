@@ -32,15 +32,17 @@ export async function settle({ trx, clock }: Write, leagues: LeagueRow[]): Promi
   if (running.length === 0) return now;
 
   const holds = await loadHolds(trx);
-  const overdue = (): LeagueRow[] => running.filter((league) => hasOverdueDay(league, now, holds));
-  for (let round = overdue(); round.length > 0; round = overdue()) await closeOldestDays(trx, round, holds);
-
-  const changes = running.map((league) => {
-    league.dueAt = league.state === "active" ? closesAt(league, league.closedDays + 1, holds) : null;
-    league.version++;
-    const { id, state, closedDays, winnerUnitId, dueAt, version } = league;
-    return { id, state, closedDays, winnerUnitId, dueAt, version };
-  });
-  await updateMany(trx, "leagues", ["id"], changes);
+  const isOverdue = (league: LeagueRow): boolean => hasOverdueDay(league, now, holds);
+  // A league whose close is held goes round once too, to store when it is next due.
+  for (let round = running; round.length > 0; round = round.filter(isOverdue)) {
+    await closeOldestDays(trx, round.filter(isOverdue), holds);
+    const changes = round.map((league) => {
+      league.dueAt = league.state === "active" ? closesAt(league, league.closedDays + 1, holds) : null;
+      league.version++;
+      const { id, state, closedDays, winnerUnitId, dueAt, version } = league;
+      return { id, state, closedDays, winnerUnitId, dueAt, version };
+    });
+    await updateMany(trx, "leagues", ["id"], changes);
+  }
   return now;
 }

@@ -3,6 +3,7 @@ import type { Flag, LeagueRow, MembershipRow, UnitRow } from "../../db/tables";
 import { groupBy } from "../../lib/collections";
 import { photoUrl } from "../profile/profile.service";
 import type { Audience } from "./league.view";
+import { selectStandings, type Standing } from "./standings";
 
 /** The profile's fields are null once the account is deleted. */
 export interface Member extends Omit<MembershipRow, "leagueId" | "joinedAt"> {
@@ -11,7 +12,7 @@ export interface Member extends Omit<MembershipRow, "leagueId" | "joinedAt"> {
   anonymousOnLive: Flag | null;
 }
 
-export interface RosterUnit extends Omit<UnitRow, "leagueId"> {
+export interface RosterUnit extends Standing, Pick<UnitRow, "name" | "position"> {
   players: Member[];
 }
 
@@ -31,10 +32,8 @@ export async function loadRoster(db: Db, league: LeagueRow): Promise<Roster> {
     .where("leagueId", "=", league.id)
     .orderBy("joinOrder")
     .execute();
-  const units = await db
-    .selectFrom("units")
-    .select(["id", "name", "position", "outOnDay", "totalSteps", "lastDaySteps"])
-    .where("leagueId", "=", league.id)
+  const units = await selectStandings(db, [league.id])
+    .select(["units.name", "position"])
     .orderBy("position")
     .execute();
   const playersOf = groupBy(members, (member) => member.unitId);

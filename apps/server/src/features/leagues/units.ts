@@ -39,15 +39,13 @@ export async function addUnit(trx: Trx, roster: Roster, name?: string): Promise<
     name: league.mode === "solo" ? null : (name ?? numberedName(roster)),
     position: (units.at(-1)?.position ?? 0) + 1,
     outOnDay: null,
-    totalSteps: 0,
-    lastDaySteps: 0,
   };
   if (row.name) requireFreeName(roster, row.name);
   await trx
     .insertInto("units")
     .values({ ...row, leagueId: league.id })
     .execute();
-  const unit = { ...row, players: [] };
+  const unit = { ...row, totalSteps: 0, lastDaySteps: 0, players: [] };
   units.push(unit);
   return unit;
 }

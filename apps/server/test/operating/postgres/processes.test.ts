@@ -130,7 +130,7 @@ test("three servers race joins, uploads, purchases and closes across noon while 
     inTime.set(day, early);
 
     await servers[2]!.stop("SIGKILL");
-    if (day < DAYS.length) servers[2] = await site.serve({ killAfter: 'update "units"' });
+    if (day < DAYS.length) servers[2] = await site.serve({ killAfter: 'insert into "dayResults"' });
   }
   for (const server of servers) expect(server.stderr()).toBe("");
 
