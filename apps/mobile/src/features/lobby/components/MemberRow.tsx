@@ -23,7 +23,7 @@ export function MemberRow({ member, isHost, isViewer, onManage }: MemberRowProps
         <Text weight="semibold" numberOfLines={1}>
           {displayName}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color={syncedAt ? "muted" : "warning"}>
           {isViewer ? "You · " : ""}
           {syncedAt ? "Steps connected" : "Not synced yet"}
         </Text>

@@ -23,15 +23,8 @@ export function StepAccessScreen(): ReactElement {
       <HealthAccessCard />
       {isReading && (
         <RowGroup>
-          <ListRow
-            icon={TONES[tone].icon}
-            color={TONES[tone].color}
-            title={title}
-            subtitle={detail}
-            trailing={
-              <Button label="Sync now" variant="secondary" compact loading={syncing} onPress={syncSteps} />
-            }
-          />
+          <ListRow icon={TONES[tone].icon} color={TONES[tone].color} title={title} subtitle={detail} />
+          <Button label="Sync now" icon="sync" variant="ghost" loading={syncing} onPress={syncSteps} />
         </RowGroup>
       )}
       <WarningAccess />

@@ -101,7 +101,7 @@ test("offline, the status counts the waiting steps, and reconnecting sends them 
   server.online = false;
   act(() => onlineManager.setOnline(false));
   show(<SyncStatus />);
-  await screen.findByText("3,000 steps waiting to be sent");
+  await screen.findByText("3,000 steps today. Nothing synced yet");
   await pass(20 * 60_000);
   server.online = true;
   act(() => onlineManager.setOnline(true));
@@ -111,7 +111,7 @@ test("offline, the status counts the waiting steps, and reconnecting sends them 
 test("a failed upload is retried without any help", async () => {
   server.online = false;
   show(<SyncStatus />);
-  await screen.findByText("3,000 steps waiting to be sent");
+  await screen.findByText("3,000 steps today. Nothing synced yet");
   server.online = true;
   await pass(5000);
   expect(server.stored).toEqual(["ana 3000"]);

@@ -60,7 +60,7 @@ export const ACCESS_HELP: Record<AccessState, AccessHelp> = {
     message:
       "Allow background access, so that your steps arrive even when you forget. If your phone doesn't offer it, open the app each morning before the day closes.",
     ask: "Allow background access",
-    settings: `Open ${name} settings`,
+    settings: `Open ${name}`,
   },
   granted: {
     tone: "success",

@@ -31,8 +31,8 @@ export function statusLine(
     };
   }
   if (report.unsentSteps > 0) {
-    const title = `${plural(report.unsentSteps, "step")} waiting to be sent`;
-    return { tone: "warning", title, detail: lastSync };
+    const today = `${plural(report.today?.steps ?? 0, "step")} today`;
+    return { tone: "warning", title: "New steps are waiting to be sent", detail: `${today}. ${lastSync}` };
   }
   if (report.refused) {
     return {
