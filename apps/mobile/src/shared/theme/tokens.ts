@@ -45,7 +45,7 @@ export const typeScale = {
   xl: [20, 26],
   "2xl": [24, 30],
   "3xl": [32, 38],
-  code: [40, 48],
+  code: [36, 44],
 } as const;
 
 /** A see-through wash of a colour, for the ground behind its own icon or text. */

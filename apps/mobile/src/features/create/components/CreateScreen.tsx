@@ -3,6 +3,8 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useRef, useState, type ReactElement } from "react";
 import { useEntitlements } from "@/features/store/hooks/useEntitlements";
 import { PendingScreen } from "@/shared/components/feedback/PendingScreen";
+import { localDate } from "@/shared/format/dates";
+import { useNow } from "@/shared/hooks/useNow";
 import { deviceZone } from "@/shared/platform/deviceZone";
 import { randomId } from "@/shared/platform/randomId";
 import { createLeague } from "../api/league.api";
@@ -15,12 +17,15 @@ const TITLE = "New league";
 
 export function CreateScreen(): ReactElement {
   const [timezone] = useState(deviceZone);
+  const phoneToday = localDate(useNow());
   const entitlements = useEntitlements();
   const today = useLeagueToday(timezone);
   // Pressing Create again after a lost answer must not make a second league.
   const lastTry = useRef({ body: "", key: "" });
 
-  if (!entitlements.data || !today.data) {
+  // A phone in a zone that the server doesn't know must still reach the form, to pick another.
+  const startsFrom = today.data ?? (today.errorUpdateCount > 0 ? phoneToday : undefined);
+  if (!entitlements.data || !startsFrom) {
     const pending: UseQueryResult<unknown> = entitlements.data ? today : entitlements;
     return <PendingScreen title={TITLE} query={pending} skeleton={<FormSkeleton />} />;
   }
@@ -29,7 +34,7 @@ export function CreateScreen(): ReactElement {
   const initial = draftOf({
     name: "",
     mode: "solo",
-    startDate: addDays(today.data, 1),
+    startDate: addDays(startsFrom, 1),
     timezone,
     ...PRESETS.sprint,
     ...tierOf(hostProUntil !== null),

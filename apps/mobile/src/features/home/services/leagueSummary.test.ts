@@ -7,6 +7,7 @@ const day = (dayIndex: number, unitSteps: number) => ({
   goal: 5000,
   closesAt: `2027-02-0${dayIndex + 1}T12:00:00Z`,
   unitSteps,
+  outlook: unitSteps < 10_000 ? "pass" : "met",
 });
 
 function duo(dayIndex: number, me: object | null): MyLeague {
@@ -37,6 +38,6 @@ test.each([
 test("being safe today does not hide that yesterday is short", () => {
   expect(summarise(duo(2, { openDays: [day(1, 8000), day(2, 10_500)] }), "2027-02-02")).toMatchObject({
     progress: { label: "Today · Soles", steps: 10_500, goal: 10_000 },
-    warning: "Day 1 is 2,000 short and closes at 12:00.",
+    warning: "Day 1 is 2,000 short and closes at 12:00. A pass will be used.",
   });
 });

@@ -89,7 +89,7 @@ function whileRunning(
       goal: unitGoal(day.goal, me.unitSize),
     },
     warning: earlier
-      ? `Day ${earlier.dayIndex} is ${formatNumber(shortOf(earlier))} short and closes at ${formatTime(earlier.closesAt)}.`
+      ? `Day ${earlier.dayIndex} is ${formatNumber(shortOf(earlier))} short and closes at ${formatTime(earlier.closesAt)}. ${earlier.outlook === "pass" ? "A pass will be used." : "No pass covers it."}`
       : null,
   };
 }

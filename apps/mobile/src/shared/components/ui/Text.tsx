@@ -11,7 +11,7 @@ const VARIANTS = {
   small: { look: "text-sm", weight: "regular" },
   caption: { look: "text-xs", weight: "regular" },
   label: { look: "text-xs uppercase tracking-wider", weight: "semibold" },
-  code: { look: "text-code tracking-[6px]", weight: "bold" },
+  code: { look: "text-code tracking-[4px]", weight: "bold" },
 } as const;
 
 const WEIGHTS = { regular: "font-normal", semibold: "font-semibold", bold: "font-bold" };
