@@ -2,6 +2,9 @@ import type { ExpoConfig } from "expo/config";
 import loadTailwind from "tailwindcss/loadConfig.js";
 import firebaseFiles from "./plugins/firebaseFiles.js";
 
+// Declared here, so that Node's other globals stay out of the app's types.
+declare const __dirname: string;
+
 // Expo compiles this file alone, so the tokens come through a loader that reads TypeScript.
 const colors = loadTailwind(`${__dirname}/tailwind.config.ts`).theme?.colors as { page: string };
 

@@ -4,7 +4,7 @@ import { create } from "zustand";
 import { tokenVault } from "@/shared/platform/tokenVault";
 
 /** "expired": the server refused the token. "chosen": the user signed out or deleted the account. */
-export type SignOutReason = "expired" | "chosen";
+type SignOutReason = "expired" | "chosen";
 type CleanUp = (reason: SignOutReason) => unknown;
 
 interface SessionState {

@@ -5,7 +5,7 @@ import { endSession, isSignedInAs, onSignOut, sessionToken } from "@/state/sessi
 import { ApiError } from "./ApiError";
 import { http, send } from "./transport";
 
-export interface CallOptions {
+interface CallOptions {
   params?: Record<string, string | number | undefined>;
   signal?: AbortSignal;
   /** For the public routes: no token is sent. */

@@ -3,7 +3,7 @@ import { formatDate, formatTime } from "@/shared/format/dates";
 import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
 import type { ColorName } from "@/shared/theme/tokens";
 
-export interface LeagueSummary {
+interface LeagueSummary {
   /** Where the league stands: "Day 4 of 7". */
   stage: string;
   status: { label: string; color: ColorName };

@@ -16,7 +16,7 @@ const VARIANTS = {
 
 const WEIGHTS = { regular: "font-normal", semibold: "font-semibold", bold: "font-bold" };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
   weight?: keyof typeof WEIGHTS;
