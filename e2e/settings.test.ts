@@ -2,8 +2,8 @@ import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import { boardOf, playDay, signInAll, startedWith, walk } from "../apps/server/test/leagues";
 import { ok, see, seriousAccessProblems, startApp } from "./support/app";
+import { press } from "./support/screens";
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).last().click();
 const toggle = (page: Page, name: RegExp) => page.getByRole("switch", { name });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
@@ -17,9 +17,9 @@ test("Settings changes the name, the live page and the notifications, and signs 
   await see(page, "ana@example.com");
   expect(await seriousAccessProblems(page)).toEqual([]);
 
-  await tap(page, /Change your name/);
+  await press(page, /Change your name/);
   await page.getByRole("textbox").fill("Ana María");
-  await tap(page, "Save");
+  await press(page, "Save");
   await expect.poll(liveNames).toEqual(["Ana María", "Ben"]);
   await toggle(page, /Hide me/).click();
   await expect.poll(liveNames).toEqual(["Player 1", "Ben"]);
@@ -29,8 +29,8 @@ test("Settings changes the name, the live page and the notifications, and signs 
   await expect.poll(() => toggle(page, /Walk reminders/).isChecked()).toBe(false);
   expect(await toggle(page, /Evening warning/).isChecked()).toBe(true);
 
-  await tap(page, "Sign out");
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await press(page, "Sign out");
+  await press(page.getByRole("dialog"), "Sign out");
   await page.waitForURL("**/sign-in");
   expect((await ana.get("/me")).status).toBe(401);
 });
@@ -47,10 +47,10 @@ test("the host deletes their account in mid-league, and it plays to its end with
   await walk(ana, "2027-02-02", 5000);
 
   const page = await open("/settings", { as: ana, reducedMotion: "reduce" });
-  await tap(page, "Delete account");
+  await press(page, "Delete account");
   await see(page, "A store subscription continues");
   expect(await seriousAccessProblems(page)).toEqual([]);
-  await tap(page, "Cancel");
+  await press(page, "Cancel");
   expect((await ana.get("/me")).status).toBe(200);
 
   // The first reply is lost, so the app's retry meets an account that is already gone.
@@ -61,8 +61,8 @@ test("the host deletes their account in mid-league, and it plays to its end with
     await route.fetch();
     await route.abort();
   });
-  await tap(page, "Delete account");
-  await tap(page, "Delete for good");
+  await press(page, "Delete account");
+  await press(page, "Delete for good");
   await see(page, "Your account is deleted.");
   await page.waitForURL("**/sign-in");
   expect(await stored(page)).not.toMatch(new RegExp(`anastasia|${ana.user.id}|${ana.token}`, "i"));
@@ -96,6 +96,6 @@ test("a screen whose code fails to load offers a retry, which brings it back", a
   await page.route("**/privacy-*.js", (route) => route.abort(), { times: 1 });
   await page.goto("/privacy");
   await see(page, "Something went wrong");
-  await tap(page, "Try again");
+  await press(page, "Try again");
   await see(page, "What is stored, and who sees it");
 });

@@ -1,10 +1,8 @@
-import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import { boardOf, buy, create, signInAll, startedWith } from "../apps/server/test/leagues";
-import { ok, see, seeNo, seriousAccessProblems, startApp } from "./support/app";
-
-const tap = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).click();
-const owned = (user) => ok(user.get("/entitlements"));
+import { owned } from "../apps/server/test/stores/entitlements";
+import { see, seeNo, seriousAccessProblems, startApp } from "./support/app";
+import { press } from "./support/screens";
 
 const PRODUCTS = [
   [/Buy League Pro/, "You have 1 credit"],
@@ -20,11 +18,11 @@ test("each product can be bought and restored, and Restore never grants twice", 
   const page = await open("/store", { as: ana, reducedMotion: "reduce" });
   await see(page, "Test store");
   await see(page, /Renews each month or year/);
-  await tap(page, /Restore/);
+  await press(page, /Restore/);
   await see(page, /Nothing more to restore/);
 
   for (const [button, result] of PRODUCTS) {
-    await tap(page, button);
+    await press(page, button);
     await see(page, result);
   }
   expect(await owned(ana)).toEqual(ONE_OF_EACH);
@@ -32,13 +30,13 @@ test("each product can be bought and restored, and Restore never grants twice", 
   // As after going back to a backup from before the purchases.
   await server.db.deleteFrom("purchases").execute();
   await server.db.deleteFrom("wallets").execute();
-  await tap(page, /Restore/);
+  await press(page, /Restore/);
   await see(page, "Purchases restored.");
   expect(await owned(ana)).toEqual(ONE_OF_EACH);
 
   await seeNo(page, "Purchases restored.");
   expect(await seriousAccessProblems(page)).toEqual([]);
-  await tap(page, /Restore/);
+  await press(page, /Restore/);
   await see(page, "Purchases restored.");
   expect(await owned(ana)).toEqual(ONE_OF_EACH);
 });
@@ -51,23 +49,23 @@ test("the host picks a league for League Pro, keeps a credit, and spends it late
   await startedWith([ben, ana], { name: "Not hers" });
   const page = await open("/store", { as: ana, reducedMotion: "reduce" });
 
-  await tap(page, /Buy League Pro/);
+  await press(page, /Buy League Pro/);
   await see(page, /2 more passes, usable from tomorrow/);
   await seeNo(page, "Not hers");
   expect(await seriousAccessProblems(page)).toEqual([]);
-  await tap(page, "Close");
+  await press(page, "Close");
   expect((await owned(ana)).leagueProCredits).toBe(0);
 
-  await tap(page, /Buy League Pro/);
-  await tap(page, /Office/);
+  await press(page, /Buy League Pro/);
+  await press(page, /Office/);
   await see(page, "The league is now Pro.");
   expect((await boardOf(ana, running)).league).toMatchObject({ isPro: true, passesPerPlayer: 3 });
 
-  await tap(page, /Buy League Pro/);
+  await press(page, /Buy League Pro/);
   await seeNo(page, "Office");
-  await tap(page, /Keep it as a credit/);
-  await tap(page, "Use a credit");
-  await tap(page, /Family/);
+  await press(page, /Keep it as a credit/);
+  await press(page, "Use a credit");
+  await press(page, /Family/);
   await seeNo(page, "You have 1 credit");
   expect((await boardOf(ana, lobby)).league).toMatchObject({ isPro: true, playerCap: 100 });
 });
@@ -81,7 +79,7 @@ test("purchases that got no reply are sent again on the next opening, and grant 
     await route.fetch();
     await route.abort();
   });
-  await tap(page, /Buy 3 drops/);
+  await press(page, /Buy 3 drops/);
   await see(page, /saved and not confirmed yet/);
 
   const resent = page.waitForResponse("**/purchases");

@@ -3,11 +3,10 @@ import { loadConfig } from "../src/config";
 import { acceptedStores } from "../src/features/store/receipts/receipts";
 import { ok } from "./harness";
 import { boardOf, buy, create, lobbyOf, playDay, signInAll, SPRINT, startedWith } from "./leagues";
+import { NOTHING, owned } from "./stores/entitlements";
 import { refusal, serverForTest } from "./support";
 
-const NOTHING = { leagueProCredits: 0, hostProUntil: null, supplyDrops: 0 };
 const receipt = (sku, more = {}) => ({ store: "local", sku, transactionId: "t-1", ...more });
-const owned = (user) => ok(user.get("/entitlements"));
 
 test("each product grants what it says, and subscriptions follow on from each other", async () => {
   const server = await serverForTest({ now: "2027-01-31T08:00:00Z" });

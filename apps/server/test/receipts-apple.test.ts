@@ -3,14 +3,12 @@ import { loadConfig } from "../src/config";
 import { ok } from "./harness";
 import { boardOf, create, signInAll } from "./leagues";
 import { BUNDLE_ID, startAppStore } from "./stores/appStore";
+import { NOTHING, owned, refused } from "./stores/entitlements";
 import { fileWith } from "./stores/files";
 import { refusal, serverForTest } from "./support";
 
-const NOTHING = { leagueProCredits: 0, hostProUntil: null, supplyDrops: 0 };
 const MARCH = "2027-03-01T08:00:00.000Z";
 const APRIL = "2027-04-01T08:00:00.000Z";
-const refused = (message) => refusal(402, "RECEIPT_REFUSED", { message: expect.stringContaining(message) });
-const owned = (user) => ok(user.get("/entitlements"));
 
 const appStore = await startAppStore();
 afterAll(() => appStore.close());

@@ -1,17 +1,15 @@
 import { afterAll, afterEach, expect, test } from "vitest";
 import { ok } from "./harness";
 import { boardOf, create, signInAll } from "./leagues";
+import { NOTHING, owned, refused } from "./stores/entitlements";
 import { fileWith } from "./stores/files";
 import { PACKAGE_NAME, startGooglePlay } from "./stores/googlePlay";
 import { refusal, serverForTest } from "./support";
 
-const NOTHING = { leagueProCredits: 0, hostProUntil: null, supplyDrops: 0 };
 const MARCH = "2027-03-01T08:00:00.000Z";
 const APRIL = "2027-04-01T08:00:00.000Z";
 const NEXT_YEAR = "2028-02-01T08:00:00.000Z";
-const refused = (message) => refusal(402, "RECEIPT_REFUSED", { message: expect.stringContaining(message) });
 const state = (name) => ({ subscriptionState: `SUBSCRIPTION_STATE_${name}` });
-const owned = (user) => ok(user.get("/entitlements"));
 const send = (user, sku, { token }) =>
   user.post("/purchases", { store: "google", sku, transactionId: token });
 
