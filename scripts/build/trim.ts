@@ -75,9 +75,11 @@ export async function trimLibraries(outDir: string): Promise<void> {
     trimIcons(source, outDir),
     trimLibrary(GESTURES, reexport(GESTURES), outDir),
     trimLibrary(REANIMATED, reexport(REANIMATED, FOR_GESTURES), outDir),
+    // Unless jitless, zod tries eval, which the page's CSP forbids and reports.
     trimLibrary(
       "zod",
-      `import * as all from "zod"; export const z = { ${zodParts.map((name) => `${name}: all.${name}`)} };`,
+      `import * as all from "zod"; all.config({ jitless: true });
+      export const z = { ${zodParts.map((name) => `${name}: all.${name}`)} };`,
       outDir,
     ),
   ]);

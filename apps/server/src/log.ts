@@ -10,7 +10,7 @@ function describeError(error: NodeJS.ErrnoException): object {
   return { code: error.code, stack: stack.replace(EMAIL, "[e-mail]").replace(TRAILING_VALUE, ": [value]") };
 }
 
-/** JSON lines on standard error. The console, unlike pino's own writer, outlives a full disk. */
+/** JSON lines on standard error. pino's own writer would throw on a full disk. */
 export function createLog(): FastifyBaseLogger {
   return pino(
     {

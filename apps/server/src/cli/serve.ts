@@ -12,6 +12,8 @@ const STOP_WITHIN_MS = 25_000;
 const RECEIPTS = { local: "local ones, which are free", apple: "Apple's", google: "Google's" };
 
 export async function serve(env: Env): Promise<void> {
+  // Output may go to a disk that fills up or a reader that leaves. Unheard, that would end the process.
+  for (const output of [process.stdout, process.stderr]) output.on("error", () => undefined);
   const config = loadConfig(env);
   const clock = (): number => Date.now();
   const log = createLog();

@@ -1,5 +1,6 @@
+import { closeSync, openSync } from "node:fs";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { ok } from "../client";
 import { createSite } from "./support/site";
 
@@ -39,4 +40,16 @@ test("an unforeseen failure is logged by route, without the address, code or tok
   expect(lines.map(({ route }) => route)).toEqual(["/auth/verify", "/live/:code"]);
   const logged = JSON.stringify(lines.map((line) => ({ ...line, pid: 0 })));
   for (const secret of ["@example.com", code, ana.token, league.code]) expect(logged).not.toContain(secret);
+});
+
+test.runIf(process.platform === "linux")("a log on a full disk does not end the server", async () => {
+  const fullDisk = openSync("/dev/full", "w");
+  onTestFinished(() => closeSync(fullDisk));
+  const site = await createSite();
+  const server = await site.serve({ logTo: fullDisk });
+  await site.inspect((db) => sql`alter table "signInCodes" rename to broken`.execute(db));
+  for (let logged = 0; logged < 5; logged++) {
+    expect((await server.guest.post("/auth/code", { email: "ana@example.com" })).status).toBe(500);
+  }
+  expect(await server.stop()).toBe(0);
 });

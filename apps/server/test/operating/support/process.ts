@@ -21,6 +21,8 @@ export interface LaunchOptions {
   /** The process kills itself as soon as it has run a statement with this text. Needs a `clock`. */
   killAfter?: string;
   cli?: string;
+  /** A file descriptor that takes the log, which `stderr()` then lacks. */
+  logTo?: number;
 }
 
 export interface Command {
@@ -54,13 +56,17 @@ export function fileClock(dir: string, start: string): FileClock {
 }
 
 /** Starts the step-league command with these settings and no others. */
-export function launch(args: string[], { env, clock, killAfter, cli = BUILT_CLI }: LaunchOptions): Command {
+export function launch(
+  args: string[],
+  { env, clock, killAfter, cli = BUILT_CLI, logTo }: LaunchOptions,
+): Command {
   const child = spawn(process.execPath, [...(clock ? ["--import", PRELOAD] : []), cli, ...args], {
     env: { PORT: "0", TEST_CLOCK_FILE: clock?.file, TEST_KILL_AFTER: killAfter, ...env },
+    stdio: ["ignore", "pipe", logTo ?? "pipe"],
   });
   const output = { stdout: "", stderr: "" };
-  child.stdout.setEncoding("utf8").on("data", (text) => (output.stdout += text));
-  child.stderr.setEncoding("utf8").on("data", (text) => (output.stderr += text));
+  child.stdout?.setEncoding("utf8").on("data", (text) => (output.stdout += text));
+  child.stderr?.setEncoding("utf8").on("data", (text) => (output.stderr += text));
   let running = true;
   const ended = once(child, "close").then(([code, signal]) => ((running = false), code ?? signal));
   return {
