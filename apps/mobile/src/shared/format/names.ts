@@ -13,8 +13,26 @@ export function initialsOf(name: string): string {
   return (PAIRS_WELL.test(first) && PAIRS_WELL.test(last) ? first + last : first).toUpperCase();
 }
 
+// Letters that Unicode does not split into a base and an accent, and the apostrophe that phones type.
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ς: "σ",
+  "’": "'",
+};
+
 /** For searching: "jose" finds José. */
 export function matchesSearch(text: string, search: string): boolean {
-  const plain = (value: string): string => value.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+  const plain = (value: string): string =>
+    value
+      .normalize("NFD")
+      .replace(/\p{M}/gu, "")
+      .toLowerCase()
+      .replace(/./g, (letter) => PLAIN_LETTERS[letter] ?? letter);
   return plain(text).includes(plain(search).replace(/\s+/g, " ").trim());
 }

@@ -4,7 +4,7 @@ import { QueryView } from "@/shared/components/feedback/QueryView";
 import { Screen } from "@/shared/components/layout/Screen";
 import { useBoard } from "../hooks/useBoard";
 import { useChampionAtFinish } from "../hooks/useChampionAtFinish";
-import { useIsWide } from "../hooks/useIsWide";
+import { usePanes } from "../hooks/usePanes";
 import { useLeagueSource } from "../hooks/useLeagueSource";
 import { BoardView } from "./BoardView";
 import { ListSkeleton } from "./ListSkeleton";
@@ -20,7 +20,7 @@ export function BoardScreen({ header, syncStatus, beforeRefresh }: BoardScreenPr
   const { queryKey } = useLeagueSource();
   const queryClient = useQueryClient();
   const query = useBoard();
-  const wide = useIsWide();
+  const wide = usePanes() > 1;
   useChampionAtFinish(query.data?.league.state);
 
   const refresh = async (): Promise<void> => {

@@ -1,31 +1,36 @@
-import { goalOn, type Board } from "@step-league/core";
+import type { Board } from "@step-league/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { MetricTile } from "@/shared/components/ui/MetricTile";
-import { formatNumber, plural } from "@/shared/format/numbers";
-import { standingsRows } from "../services/standings";
-import { UNIT_NOUN } from "../services/wording";
+import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
+import { useNow } from "@/shared/hooks/useNow";
+import type { Seat } from "../services/standings";
+import { UNIT_NOUN, whenItIs } from "../services/wording";
 
-export function BoardTiles({ board }: { board: Board }): ReactElement {
+export function BoardTiles({ board, seat }: { board: Board; seat: Seat | null }): ReactElement {
   const { league, day } = board;
-  const units = standingsRows(board);
-  const stillIn = units.filter(({ unit }) => unit.status === "in").length;
-  const lastGoal = goalOn(league, league.durationDays);
+  const { units } = board;
+  const stillIn = units.filter((unit) => unit.status === "in").length;
+  const now = useNow();
+  const overall =
+    seat?.unit.status === "in" && seat.unit.totalSteps > 0
+      ? `. You're ${ordinal(seat.unit.rank)} overall.`
+      : "";
   return (
-    <View className="grow flex-row gap-3">
+    <View className="flex-row gap-3">
       <MetricTile
         icon="flag"
-        label={`Day ${day.dayIndex} goal`}
+        label="Goal"
         value={formatNumber(day.goal)}
         progress={day.dayIndex / league.durationDays}
-        caption={lastGoal > day.goal ? `Rises to ${formatNumber(lastGoal)}` : "Steps per player"}
+        caption={`Closes ${whenItIs(day.closesAt, now)}`}
       />
       <MetricTile
         icon="people"
-        label={league.state === "lobby" ? "Joined" : "Still in"}
+        label="Still in"
         value={formatNumber(stillIn)}
         progress={stillIn / units.length}
-        caption={`of ${plural(units.length, UNIT_NOUN[league.mode])}`}
+        caption={`of ${plural(units.length, UNIT_NOUN[league.mode])}${overall}`}
       />
     </View>
   );

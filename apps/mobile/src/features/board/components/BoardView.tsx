@@ -1,10 +1,13 @@
 import type { Board } from "@step-league/core";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ChampionCard } from "@/features/champion/components/ChampionCard";
+import { QrCode } from "@/features/lobby/components/QrCode";
 import { Mountain } from "@/features/mountain/components/Mountain";
 import { Card } from "@/shared/components/ui/Card";
-import { useIsWide } from "../hooks/useIsWide";
+import { routes } from "@/shared/config/routes";
+import { serverUrl } from "@/shared/config/server";
+import { usePanes } from "../hooks/usePanes";
 import { useOpenPlayer } from "../hooks/useOpenPlayer";
 import { useSeat } from "../hooks/useSeat";
 import { useShownBoard } from "../hooks/useShownBoard";
@@ -19,57 +22,47 @@ interface BoardViewProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** On a phone, one column with the answer first. On a wide screen, the mountain beside the list. */
+/** A phone has one column with the answer first. Wider screens stand the mountain beside the list. */
 export function BoardView({ todays, syncStatus, onRefresh }: BoardViewProps): ReactElement {
   const { board, choice } = useShownBoard(todays);
   const seat = useSeat(board);
   const openPlayer = useOpenPlayer();
-  const wide = useIsWide();
-  const finished = board.league.state === "finished";
+  const panes = usePanes();
+  const { state, code } = board.league;
 
-  const summary = finished ? <ChampionCard board={board} /> : <StatusCard board={board} seat={seat} />;
-  const tiles = !finished && <BoardTiles board={board} />;
-  const notices = (
-    <>
-      <DayNotices board={board} choice={choice} />
-      {seat && !finished && syncStatus}
-    </>
-  );
   const mountain = (
-    <Card flush className={wide ? "flex-1" : "h-[340px]"}>
+    <Card flush className={panes === 1 ? "h-[340px]" : "mb-5 mt-1 flex-1"}>
       <Mountain board={board} viewerMembershipId={seat?.member.id ?? null} onOpenPlayer={openPlayer} />
     </Card>
   );
-  const list = { board, seat, choice, onRefresh };
+  const summary = (
+    <>
+      {state === "finished" ? <ChampionCard board={board} /> : <StatusCard board={board} seat={seat} />}
+      <DayNotices board={board} choice={choice} />
+      {state === "active" && seat && syncStatus}
+      {panes === 1 && mountain}
+      {state === "lobby" && panes > 1 && (
+        <QrCode text={serverUrl(`${routes.join(code)}`)} label="QR code to join this league" size={240} />
+      )}
+      {state === "active" && <BoardTiles board={board} seat={seat} />}
+    </>
+  );
+  const standings = (
+    <Standings {...{ board, seat, choice, onRefresh }} top={panes < 3 ? summary : undefined} />
+  );
 
-  if (!wide) {
-    return (
-      <Standings
-        {...list}
-        top={
-          <>
-            {summary}
-            {notices}
-            {tiles}
-            {mountain}
-          </>
-        }
-      />
-    );
-  }
+  if (panes === 1) return standings;
   return (
-    <View className="flex-1 flex-row">
-      <View className="flex-1 gap-3 pb-5 pl-5 pt-1">
-        <View className="flex-row gap-3">
-          <View className="flex-1">{summary}</View>
-          {tiles && <View className="hidden w-[45%] xl:flex">{tiles}</View>}
+    <View className={`flex-1 flex-row ${panes === 2 ? "pl-5" : ""}`}>
+      {panes === 3 && (
+        <View className="w-1/4 min-w-[380px]">
+          <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+            {summary}
+          </ScrollView>
         </View>
-        {notices}
-        {mountain}
-      </View>
-      <View className="w-[34%] min-w-[420px]">
-        <Standings {...list} />
-      </View>
+      )}
+      {mountain}
+      <View className="w-[28%] min-w-[410px]">{standings}</View>
     </View>
   );
 }

@@ -7,13 +7,13 @@ import { formatNumber } from "@/shared/format/numbers";
 export function CutLine({ board: { league, day } }: { board: Board }): ReactElement {
   return (
     <View testID="cut-line" className="flex-row items-center pb-1 pt-2">
-      <View className="h-0.5 flex-1 rounded-full bg-brand" />
-      <View className="shrink rounded-full bg-brand px-3 py-1">
-        <Text variant="label" weight="bold" color="black" tabular className="text-center">
+      <View className="h-0.5 flex-1 rounded-full bg-danger" />
+      <View className="shrink rounded-full border-2 border-danger px-3 py-1">
+        <Text variant="label" weight="bold" color="danger" tabular className="text-center">
           Cut line · {formatNumber(day.goal)} {league.mode === "solo" ? "steps" : "each"}
         </Text>
       </View>
-      <View className="h-0.5 flex-1 rounded-full bg-brand" />
+      <View className="h-0.5 flex-1 rounded-full bg-danger" />
     </View>
   );
 }

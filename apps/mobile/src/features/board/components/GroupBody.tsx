@@ -48,7 +48,7 @@ export function GroupBody({
 
   const greyed = inPlay && !contending;
   const shareOf = (steps: number): string | undefined =>
-    contending ? `${Math.floor((steps * 100) / goal)}% of goal` : undefined;
+    contending ? `${Math.floor((steps * 100) / goal)}%` : undefined;
   return (
     <>
       {heading}

@@ -8,7 +8,7 @@ import { Icon, type IconName } from "@/shared/components/ui/Icon";
 import { ProgressBar } from "@/shared/components/ui/ProgressBar";
 import { Text } from "@/shared/components/ui/Text";
 import { useNow } from "@/shared/hooks/useNow";
-import { tint, type ColorName } from "@/shared/theme/tokens";
+import { tint, typeScale, type ColorName } from "@/shared/theme/tokens";
 import type { Seat } from "../services/standings";
 import { statusOf, type Status } from "../services/status";
 import { SECTIONS, type Look } from "./looks";
@@ -22,17 +22,20 @@ const MOODS: Record<Status["mood"], Omit<Look, "label"> & { outlook: Omit<Look, 
   out: { ...SECTIONS.out, outlook: { icon: "footsteps-outline", color: "ink" } },
 };
 
+/** On a phone, nested text would otherwise give the whole line its own smaller height. */
+const WITHIN_A_LINE = { lineHeight: typeScale["3xl"][1], letterSpacing: 0 };
+
 /** The one glance: safe or not, steps to go, what stopping now would mean, and the time left. */
 export function StatusCard({ board, seat }: { board: Board; seat: Seat | null }): ReactElement {
   const { mood, label, figure, words, progress, outlook, clock } = statusOf(board, seat, useNow());
   const look = MOODS[mood];
   return (
-    <Card testID="status" flush className="grow">
+    <Card testID="status" flush style={{ borderColor: tint(look.color, 0.35) }}>
       <LinearGradient
-        colors={[tint(look.color, 0.13), tint(look.color, 0)]}
+        colors={[tint(look.color, 0.08), tint(look.color, 0)]}
         style={StyleSheet.absoluteFill}
       />
-      <View className="grow justify-between gap-2 p-4">
+      <View className="gap-2 p-4">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Badge label={label} icon={look.icon} color={look.color} />
           <Text variant="label">
@@ -43,7 +46,7 @@ export function StatusCard({ board, seat }: { board: Board; seat: Seat | null })
         </View>
         <Text role="heading" aria-level={2} variant="display" tabular maxFontSizeMultiplier={1.4}>
           {figure}
-          {words ? <Text variant="subheading" style={{ lineHeight: undefined }}>{` ${words}`}</Text> : null}
+          {words ? <Text variant="subheading" style={WITHIN_A_LINE}>{` ${words}`}</Text> : null}
         </Text>
         {progress && (
           <View className="gap-2">
@@ -58,7 +61,7 @@ export function StatusCard({ board, seat }: { board: Board; seat: Seat | null })
             </View>
           </View>
         )}
-        <View className="mt-1 gap-2 border-t border-raised pt-3">
+        <View className="gap-1 border-t border-raised pt-2">
           <Line {...look.outlook} text={outlook} strong />
           {clock ? <Line icon="time-outline" color="muted" text={clock} /> : null}
         </View>

@@ -25,7 +25,8 @@ export function leagueRules({ league, day }: Board): LeagueRule[] {
     league.passesPerPlayer === 0
       ? `There are no passes. A ${noun} short at the close is out.`
       : `Each player gets ${plural(league.passesPerPlayer, "pass", "passes")}. A short day uses one by itself.${payer} With none left, a short day means out.`;
-  const localClose = day.held ? "" : ` (${formatTime(day.closesAt)} for you)`;
+  const ownTime = formatTime(day.closesAt);
+  const localClose = day.held || ownTime === "12:00" ? "" : ` (${ownTime} for you)`;
 
   return [
     { icon: "trending-up", title: "Meet each day's goal", text: `${start} ${goals}${pooling}` },

@@ -39,7 +39,7 @@ export function countPlayers(units: readonly BoardUnit[]): number {
   return units.reduce((count, unit) => count + unit.size, 0);
 }
 
-export function standingsRows(board: Board): StandingsRow[] {
+function standingsRows(board: Board): StandingsRow[] {
   return board.units
     .filter((unit) => unit.size > 0)
     .map((unit, index) => ({ kind: "unit", key: unit.id, unit, position: index + 1 }));

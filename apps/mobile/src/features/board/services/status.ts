@@ -2,7 +2,7 @@ import { addDays, goalOn, stepsShort, unitGoal, type Board, type Day } from "@st
 import { formatDate, formatDuration, localMidnight } from "@/shared/format/dates";
 import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
 import { countPlayers, isInPlay, type Seat } from "./standings";
-import { UNIT_NOUN, whenItIs } from "./wording";
+import { UNIT_NOUN } from "./wording";
 
 /** What the top of the Board says: "am I safe" for a player, and "who is" for anyone else. */
 export interface Status {
@@ -88,13 +88,15 @@ function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit
         ? `If ${solo ? "you stop" : `your ${league.mode} stops`} now`
         : "If no more steps arrive";
     const covered = unit.outlook === "pass";
+    // An earlier open day may spend the last pass, and passes that came with Pro start the next day.
+    const despitePasses = passes > 0 ? ": no pass will cover this day" : "";
     return {
       mood: covered ? "walking" : "atRisk",
       label: "Still to walk",
       figure: formatNumber(short),
       words: `${short === 1 ? "step" : "steps"} to go`,
       progress,
-      outlook: `${condition}, ${covered ? "a pass will be used" : `${youAre} out`}.`,
+      outlook: `${condition}, ${covered ? "a pass will be used" : `${youAre} out${despitePasses}`}.`,
     };
   }
   if (unit.outlook === "missed") {
@@ -142,8 +144,7 @@ function walkingEnds(day: Day): number {
 
 function clockOf(day: Day, now: number): string {
   const toWalk = walkingEnds(day) - now;
-  const closes = `Closes ${whenItIs(day.closesAt, now)}.`;
   return toWalk > 0
-    ? `${formatDuration(toWalk)} left to walk. ${closes}`
-    : `${formatDuration(Date.parse(day.closesAt) - now)} left to sync. ${closes}`;
+    ? `${formatDuration(toWalk)} left to walk`
+    : `${formatDuration(Date.parse(day.closesAt) - now)} left to sync`;
 }

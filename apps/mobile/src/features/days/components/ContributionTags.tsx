@@ -19,8 +19,9 @@ export function ContributionTags({ contribution, goal, passNote }: ContributionT
   return (
     <>
       <SourceBadge {...{ source, steps, goal }} />
-      {sourceName ? <Tag label={sourceName} /> : null}
-      {arrivedAt ? <Tag label={`Arrived ${formatDateTime(arrivedAt)}`} /> : null}
+      {arrivedAt ? (
+        <Tag label={`${sourceName ? `${sourceName}, arrived` : "Arrived"} ${formatDateTime(arrivedAt)}`} />
+      ) : null}
       {passNote ? <Tag label={passNote} color="warning" /> : null}
       {lateSteps !== null && (
         <Tag label={`${formatNumber(lateSteps)} arrived after the close`} color="danger" />

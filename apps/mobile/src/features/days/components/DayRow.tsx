@@ -31,7 +31,7 @@ export function DayRow({ day, board, now, onPress }: DayRowProps): ReactElement 
           <Text weight="semibold">{formatDate(day.date)}</Text>
           {phase === "closed" && (
             <Tag
-              color="success"
+              color={day.survivors ? "success" : "muted"}
               label={`${day.survivors} survived${eliminated.length === 0 ? ", nobody out" : ""}`}
             />
           )}

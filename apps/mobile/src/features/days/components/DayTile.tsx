@@ -7,11 +7,11 @@ export function DayTile({ dayIndex, lit = false }: { dayIndex: number; lit?: boo
     <View
       className={`min-h-11 min-w-11 items-center justify-center rounded-lg py-1 ${lit ? "bg-brand" : "bg-raised"}`}
     >
-      <Text variant="caption" color={lit ? "black" : "muted"} className="text-center">
-        Day{"\n"}
-        <Text weight="bold" color={lit ? "black" : "ink"} tabular style={{ lineHeight: undefined }}>
-          {dayIndex}
-        </Text>
+      <Text variant="caption" color={lit ? "black" : "muted"}>
+        Day
+      </Text>
+      <Text weight="bold" color={lit ? "black" : "ink"} tabular className="-mt-0.5">
+        {dayIndex}
       </Text>
     </View>
   );

@@ -7,7 +7,7 @@ import { ListHeading } from "@/features/board/components/ListHeading";
 import { ListSkeleton } from "@/features/board/components/ListSkeleton";
 import { edgesAt, RowFrame } from "@/features/board/components/RowFrame";
 import { WithBoard } from "@/features/board/components/WithBoard";
-import { useIsWide } from "@/features/board/hooks/useIsWide";
+import { usePanes } from "@/features/board/hooks/usePanes";
 import { useLeagueSource } from "@/features/board/hooks/useLeagueSource";
 import { Screen } from "@/shared/components/layout/Screen";
 import { plural } from "@/shared/format/numbers";
@@ -19,7 +19,7 @@ import { DayRow } from "./DayRow";
 
 export function DaysScreen({ header }: { header: ReactNode }): ReactElement {
   const query = useDays();
-  const wide = useIsWide();
+  const wide = usePanes() > 1;
   return (
     <Screen title="Days" header={header} scroll={false} width={wide ? "full" : "regular"} inTabs>
       <WithBoard query={query} skeleton={<ListSkeleton blocks={["h-20", "h-20"]} />}>

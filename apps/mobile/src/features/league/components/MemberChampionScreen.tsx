@@ -16,11 +16,11 @@ export function MemberChampionScreen(): ReactElement {
   const offer = useQuery(homeQuery).data?.rematches.find(
     ({ formerLeagueId }) => formerLeagueId === board?.league.id,
   );
-  const hostedId = isHost ? board?.league.id : undefined;
+  const hosted = isHost ? board?.league : undefined;
   const rematch = offer ? (
     <Button label="Join the rematch" icon="repeat" onPress={() => router.push(routes.join(offer.code))} />
   ) : (
-    hostedId && <RematchButton leagueId={hostedId} />
+    hosted && <RematchButton league={hosted} />
   );
-  return <ChampionScreen recapOffer={hostedId && <RecapOffer leagueId={hostedId} />} footer={rematch} />;
+  return <ChampionScreen recapOffer={hosted && <RecapOffer leagueId={hosted.id} />} footer={rematch} />;
 }

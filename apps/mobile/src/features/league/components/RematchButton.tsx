@@ -1,3 +1,4 @@
+import { needsPro, type League } from "@step-league/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -9,24 +10,25 @@ import { Text } from "@/shared/components/ui/Text";
 import { leagueRoute } from "@/shared/config/routes";
 import { startRematch } from "../api/rematch.api";
 
-export function RematchButton({ leagueId }: { leagueId: string }): ReactElement {
-  const [needsPro, setNeedsPro] = useState(false);
+export function RematchButton({ league }: { league: League }): ReactElement {
+  const [offering, setOffering] = useState(false);
   const rematch = useMutation({
-    mutationFn: () => startRematch(leagueId),
+    mutationFn: () => startRematch(league.id),
     onSuccess: (lobby) => router.replace(leagueRoute(lobby)),
-    onError: (error) => (hasCode(error, "PRO_REQUIRED") ? setNeedsPro(true) : toast.error(messageOf(error))),
+    onError: (error) => (hasCode(error, "PRO_REQUIRED") ? setOffering(true) : toast.error(messageOf(error))),
   });
   return (
     <>
       <Button label="Rematch" icon="repeat" loading={rematch.isPending} onPress={() => rematch.mutate()} />
       <Text variant="caption" color="muted" className="-mt-1 text-center">
         Same settings, offered on every player’s Home.
+        {needsPro(league) && " It uses Host Pro or a League Pro credit."}
       </Text>
       <ProOfferSheet
-        visible={needsPro}
-        onClose={() => setNeedsPro(false)}
+        visible={offering}
+        onClose={() => setOffering(false)}
         onBought={() => {
-          setNeedsPro(false);
+          setOffering(false);
           rematch.mutate();
         }}
       />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { RulesSheet } from "@/features/board/components/RulesSheet";
 import { useBoard } from "@/features/board/hooks/useBoard";
-import { useIsWide } from "@/features/board/hooks/useIsWide";
+import { usePanes } from "@/features/board/hooks/usePanes";
 import { Button } from "@/shared/components/ui/Button";
 import { IconButton } from "@/shared/components/ui/IconButton";
 import { StatusDot } from "@/shared/components/ui/StatusDot";
@@ -19,7 +19,7 @@ const STATES = {
 
 export function LiveHeader(): ReactElement {
   const { data: board, isError, isPaused, dataUpdatedAt } = useBoard();
-  const wide = useIsWide();
+  const wide = usePanes() > 1;
   const [showRules, setShowRules] = useState(false);
   const league = board?.league;
   // Nobody tends a TV, so it must say when what it shows has stopped moving.

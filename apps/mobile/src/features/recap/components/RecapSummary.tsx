@@ -43,7 +43,7 @@ export function RecapSummary({
         <MetricTile
           icon="cut"
           color="danger"
-          label="Hardest day"
+          label="Most eliminations"
           value={hardest ? `Day ${hardest.dayIndex}` : "None"}
           caption={hardest ? `${plural(hardest.players, "player")} went out` : "Everybody finished"}
         />
@@ -52,6 +52,7 @@ export function RecapSummary({
         <Text variant="label">Eliminations by day</Text>
         {hardest ? (
           <BarChart
+            showValues
             label={`Players eliminated: ${costly.map((day) => `${day.players} on day ${day.dayIndex}`).join(", ")}.`}
             bars={eliminationsByDay.map((day) => ({
               label: `${day.dayIndex}`,

@@ -1,0 +1,60 @@
+import { playedBoard, type Story } from "../test/playedBoard";
+import { leagueRules } from "./leagueRules";
+import { earlierDayNotice } from "./notices";
+import { listNames, whenItIs } from "./wording";
+
+const TUESDAY_MORNING = Date.parse("2027-02-02T09:30:00Z");
+
+test.each<[Story, string, string, string]>([
+  [
+    { steps: { Ana: [4000], Ben: [] }, passesPerPlayer: 1 },
+    "Ana",
+    "warning",
+    "You have 4,000 of 5,000: a pass will be used.",
+  ],
+  [{ steps: { Ana: [4000], Ben: [] } }, "Ana", "danger", "You have 4,000 of 5,000: you will be out."],
+  [{ steps: { Ana: [5000], Ben: [] } }, "Ana", "success", "You have 5,000 of 5,000: goal met."],
+  [
+    { steps: { Ana: [7000], Ben: [2000] }, groups: { Hares: ["Ana", "Ben"] } },
+    "Hares",
+    "danger",
+    "Your duo has 9,000 of 10,000: it will be out.",
+  ],
+  [{ steps: { Ana: [5000], Ben: [] } }, "a spectator", "info", "1 player is short."],
+])("the earlier day's banner, case %#", (story, viewer, tone, stake) => {
+  const board = playedBoard(story);
+  const unit = board.units.find(({ id }) => id === viewer);
+  expect(earlierDayNotice(board, unit, TUESDAY_MORNING)).toEqual({
+    tone,
+    message: `Day 1 closes at 12:00. ${stake}`,
+  });
+});
+
+test.each([
+  ["2027-02-02T23:59:00Z", "at 23:59"],
+  ["2027-02-03T00:00:00Z", "tomorrow at 00:00"],
+  ["2027-07-01T11:00:00Z", "on Thu 1 Jul at 12:00"],
+])("%s is %j in London", (instant, words) => {
+  expect(whenItIs(instant, TUESDAY_MORNING)).toBe(words);
+});
+
+test.each([
+  ["A", "A"],
+  ["ABC", "A, B and C"],
+  ["ABCD", "A, B and 2 more"],
+])("the names %s are listed as %j", (names, words) => {
+  expect(listNames([...names], 3)).toBe(words);
+});
+
+test("the rules carry the league's own figures, and the close in the viewer's time", () => {
+  const rulesOf = (settings: object) =>
+    leagueRules(playedBoard({ steps: { Ana: [] }, ...settings }))
+      .map((rule) => rule.text)
+      .join(" ");
+
+  const rising = rulesOf({ timezone: "America/New_York", passesPerPlayer: 3 });
+  expect(rising).toContain("starts at 5,000 steps and rises by 500 a day, to 6,000");
+  expect(rising).toContain("12:00 the next day, America/New York time (17:00 for you)");
+  expect(rising).toContain("Each player gets 3 passes");
+  expect(rulesOf({ dailyIncrement: 0 })).toMatch(/5,000 steps every day.*There are no passes/);
+});

@@ -1,0 +1,120 @@
+import {
+  closeDay,
+  closesAt,
+  dateOfDay,
+  goalOn,
+  inBoardOrder,
+  outlookOf,
+  rankUnits,
+  sectionOf,
+  type Board,
+  type BoardUnit,
+  type League,
+  type Season,
+} from "@step-league/core";
+
+export interface Story extends Partial<League> {
+  /** Each player's steps, day by day, in order of joining. */
+  steps: Record<string, number[]>;
+  /** The duos or teams; without them everyone plays solo. */
+  groups?: Record<string, string[]>;
+  closedDays?: number;
+  /** The day on show, which is open along with those before it that have not closed. */
+  day?: number;
+}
+
+/** A Board played out by the real rules: 3 days from Monday 1 February 2027, at 5,000 rising by 500. */
+export function playedBoard({ steps, groups, closedDays = 0, day, ...settings }: Story): Board {
+  const names = Object.keys(steps);
+  const league: League = {
+    id: "league",
+    code: "ABCDEF",
+    name: "Sample league",
+    mode: groups ? "duo" : "solo",
+    state: "active",
+    startDate: "2027-02-01",
+    timezone: "Europe/London",
+    durationDays: 3,
+    startGoal: 5000,
+    dailyIncrement: 500,
+    playerCap: 20,
+    passesPerPlayer: 0,
+    isPro: false,
+    proSource: "none",
+    winnerUnitId: null,
+    ...settings,
+  };
+  const stepsOf = (name: string, dayIndex: number) => steps[name][dayIndex - 1] ?? 0;
+  let season: Season = {
+    ...league,
+    closedDays: 0,
+    lockedPasses: null,
+    units: Object.entries(groups ?? Object.fromEntries(names.map((name) => [name, [name]]))).map(
+      ([id, members]) => ({
+        id,
+        players: members.map((name) => ({
+          id: name,
+          joinOrder: names.indexOf(name),
+          passesLeft: league.passesPerPlayer,
+        })),
+        outOnDay: null,
+        totalSteps: 0,
+        lastDaySteps: 0,
+      }),
+    ),
+  };
+  while (season.closedDays < closedDays)
+    ({ season, winnerUnitId: league.winnerUnitId } = closeDay(season, stepsOf));
+  const finished = league.winnerUnitId !== null;
+  if (finished) league.state = "finished";
+  const dayIndex = finished ? closedDays : (day ?? closedDays + 1);
+  const goal = goalOn(league, dayIndex);
+
+  const units = rankUnits(season.units).map(({ unit: { players, ...unit }, rank, aheadBy }): BoardUnit => {
+    const members = players.map(({ id, passesLeft }) => ({
+      id,
+      userId: id,
+      displayName: id,
+      photoUrl: null,
+      steps: stepsOf(id, dayIndex),
+      source: stepsOf(id, dayIndex) > 0 ? ("phone" as const) : null,
+      passesLeft,
+      left: false,
+    }));
+    const standing = {
+      status: unit.outOnDay === null ? ("in" as const) : ("out" as const),
+      size: members.length,
+      steps: members.reduce((sum, member) => sum + member.steps, 0),
+    };
+    const outlook = finished ? null : outlookOf(season, { ...unit, players }, dayIndex, stepsOf);
+    return {
+      ...unit,
+      ...standing,
+      name: unit.id,
+      rank,
+      aheadBy,
+      section: sectionOf(standing, goal, finished),
+      outlook,
+      members,
+    };
+  });
+
+  return {
+    league,
+    day: {
+      dayIndex,
+      date: dateOfDay(league, dayIndex),
+      goal,
+      closesAt: new Date(closesAt(league, dayIndex)).toISOString(),
+      held: false,
+      closed: finished,
+      survivors: null,
+      eliminatedUnitIds: [],
+    },
+    openDays:
+      league.state === "active"
+        ? Array.from({ length: dayIndex - closedDays }, (_, index) => closedDays + 1 + index)
+        : [],
+    units: inBoardOrder(units, finished),
+  };
+}

@@ -1,0 +1,28 @@
+import { playedBoard } from "@/features/board/test/playedBoard";
+import { decidingRule } from "./decidingRule";
+
+test.each<[Record<string, number[]>, string]>([
+  [{ Ben: [5000, 100], Ana: [5000, 5500] }, "Ana was the last one walking. Ben went out on day 2."],
+  [
+    { Ben: [30_000, 30_000, 20_000], Ana: [30_000, 30_000, 22_000], Cy: [0] },
+    "Both reached day 3. Ana won on total steps, 82,000 to 80,000.",
+  ],
+  [
+    { Ana: [9000, 9000, 9000], Ben: [8000, 8000, 8000], Cy: [7000, 7000, 7000] },
+    "3 players reached day 3. Ana won on total steps, 27,000 to 24,000.",
+  ],
+  [
+    { Ben: [46_000, 4000], Ana: [25_100, 4900] },
+    "The last 2 players went out together on day 2. Ana won on that day's steps, 4,900 to 4,000.",
+  ],
+  [
+    { Ben: [5000, 4000], Ana: [6000, 4000] },
+    "The last 2 players went out together on day 2, level on that day's steps. Ana won on total steps, 10,000 to 9,000.",
+  ],
+  [
+    { Ana: [6000, 6000, 6000], Ben: [6000, 6000, 6000] },
+    "Both reached day 3. Ana and Ben each walked 18,000 steps, so Ana won by joining first.",
+  ],
+])("%j", (steps, sentence) => {
+  expect(decidingRule(playedBoard({ steps, closedDays: steps.Ana.length }))).toBe(sentence);
+});

@@ -1,0 +1,91 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import { Share } from "react-native";
+import { LeagueTabs } from "@/features/board/components/LeagueTabs";
+import { playedBoard, type Story } from "@/features/board/test/playedBoard";
+import { syncSteps } from "@/features/steps/services/syncSteps";
+import { api } from "@/shared/api/client";
+import { queryClient } from "@/shared/api/queryClient";
+import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
+import { useSession } from "@/state/session.store";
+import { MemberBoardScreen } from "./MemberBoardScreen";
+import { MemberChampionScreen } from "./MemberChampionScreen";
+import { MemberDaysScreen } from "./MemberDaysScreen";
+import { MemberLayout } from "./MemberLayout";
+
+jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));
+jest.mock("@/features/steps/services/syncSteps");
+
+function openAsAna(page: string, story: Story) {
+  const board = playedBoard(story);
+  jest
+    .spyOn(api, "get")
+    .mockImplementation(async (url) => (url === "/leagues" ? { leagues: [], rematches: [] } : board));
+  useSession.setState({ user: { id: "Ana" } as never });
+  renderRouter(
+    {
+      "league/[id]/_layout": MemberLayout,
+      "league/[id]/(tabs)/_layout": LeagueTabs,
+      "league/[id]/(tabs)/board": MemberBoardScreen,
+      "league/[id]/(tabs)/days": MemberDaysScreen,
+      "league/[id]/champion": MemberChampionScreen,
+    },
+    {
+      initialUrl: `/league/league/${page}`,
+      wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+    },
+  );
+}
+
+afterEach(() => {
+  queryClient.clear();
+  jest.clearAllMocks();
+});
+
+const DUOS = {
+  steps: { Ana: [6000], Ben: [800], Cy: [9000], Di: [61_000] },
+  groups: { Hares: ["Ana", "Ben"], Foxes: ["Cy", "Di"] },
+};
+
+test("the Board shows who is safe, and nudges through the share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  openAsAna("board", DUOS);
+
+  expect(within(await screen.findByTestId("status")).getByText("3,200 steps to go")).toBeTruthy();
+  expect(within(screen.getByTestId("row-safe")).getByText("Unusually high")).toBeTruthy();
+  expect(screen.getAllByTestId("source-badge")).toHaveLength(4);
+
+  fireEvent.press(screen.getByLabelText("Nudge your duo"));
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(
+      /^Hares is 3,200 steps short on day 1 .* https:\/\/league\.test\/league\/league\/board$/,
+    ),
+  });
+});
+
+test("pulling the Board down sends the phone's steps, then reads it again", async () => {
+  openAsAna("board", DUOS);
+  const { refreshControl } = (await screen.findByTestId("standings")).props;
+  jest.clearAllMocks();
+
+  await act(async () => refreshControl.props.onRefresh());
+
+  const [sent] = jest.mocked(syncSteps).mock.invocationCallOrder;
+  const [read] = jest.mocked(api.get).mock.invocationCallOrder;
+  expect(sent).toBeLessThan(read);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])("Champion has a podium and a haptic; with less motion %s, %i confetti", async (still, cannons) => {
+  useReducedMotion.setState(still, true);
+  openAsAna("champion", { steps: { Ana: [4000], Ben: [6000] }, closedDays: 1 });
+
+  expect(await screen.findByLabelText("1st: Ben, 6,000 steps")).toBeTruthy();
+  expect(screen.getByLabelText("2nd: Ana, 4,000 steps")).toBeTruthy();
+  expect(screen.queryByTestId("podium-3")).toBeNull();
+  expect(screen.queryAllByTestId("confetti", { includeHiddenElements: true })).toHaveLength(cannons);
+  expect(jest.mocked(notificationAsync).mock.calls).toEqual([[NotificationFeedbackType.Success]]);
+});

@@ -1,0 +1,19 @@
+import type { Locator, Page } from "playwright-core";
+
+/** Runs the page's clock on to its next poll. */
+export function poll(page: Page): Promise<void> {
+  return page.clock.fastForward(10_000);
+}
+
+/** What is on the screen in front: those behind it stay in the page, hidden. */
+export function part(page: Page, testId: string | RegExp): Locator {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
+export function press(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole("button", { name }).first().click();
+}
+
+export function openTab(page: Page, name: "Board" | "Days"): Promise<void> {
+  return page.getByRole("tab", { name }).click();
+}
