@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { closeOf, playDay, signInAll, startedWith, walk } from "../apps/server/test/leagues";
+import { closeOf, playDay, signInAll, signInCrowd, startedWith, walk } from "../apps/server/test/leagues";
 import { see, seriousAccessProblems, startApp } from "./support/app";
 import { part, poll, press } from "./support/league";
 
@@ -63,6 +63,18 @@ test("the host unlocks the recap, then starts a rematch that the others can join
   const player = await open(`/league/${league.id}/champion`, { as: ana, reducedMotion: "reduce" });
   await see(player, "You won!");
   await press(player, "Join the rematch");
-  await press(player, /^Join( league)?$/);
+  await press(player, "Join league");
   await player.waitForURL(host.url());
+});
+
+test("a team league's rematch offers Pro to a host with no credit, then goes ahead", async () => {
+  const { server, open, setTime } = await startApp();
+  const players = await signInCrowd(server, 6);
+  const league = await startedWith([players.slice(0, 3), players.slice(3)], { passesPerPlayer: 0 });
+  await setTime(closeOf(league, 1));
+  const host = await open(`/league/${league.id}/champion`, { as: players[0], reducedMotion: "reduce" });
+
+  await press(host, "Rematch");
+  await press(host, /Buy League Pro/);
+  await host.waitForURL(/\/lobby$/);
 });

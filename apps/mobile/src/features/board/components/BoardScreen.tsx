@@ -6,17 +6,17 @@ import { useBoard } from "../hooks/useBoard";
 import { useChampionAtFinish } from "../hooks/useChampionAtFinish";
 import { usePanes } from "../hooks/usePanes";
 import { useLeagueSource } from "../hooks/useLeagueSource";
-import { BoardView } from "./BoardView";
+import { BoardView, type SyncSlot } from "./BoardView";
 import { ListSkeleton } from "./ListSkeleton";
 
 // What only a member has comes in from outside, so that the live page loads none of it.
 interface BoardScreenProps {
   header: ReactNode;
-  syncStatus?: ReactNode;
+  sync?: SyncSlot;
   beforeRefresh?: () => Promise<unknown>;
 }
 
-export function BoardScreen({ header, syncStatus, beforeRefresh }: BoardScreenProps): ReactElement {
+export function BoardScreen({ header, sync, beforeRefresh }: BoardScreenProps): ReactElement {
   const { queryKey } = useLeagueSource();
   const queryClient = useQueryClient();
   const query = useBoard();
@@ -37,7 +37,7 @@ export function BoardScreen({ header, syncStatus, beforeRefresh }: BoardScreenPr
       inTabs
     >
       <QueryView query={query} skeleton={<ListSkeleton blocks={["h-52", "h-32", "h-[340px]"]} />}>
-        {(board) => <BoardView todays={board} syncStatus={syncStatus} onRefresh={refresh} />}
+        {(board) => <BoardView todays={board} sync={sync} onRefresh={refresh} />}
       </QueryView>
     </Screen>
   );

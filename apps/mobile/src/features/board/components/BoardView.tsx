@@ -16,19 +16,26 @@ import { DayNotices } from "./DayNotices";
 import { Standings } from "./Standings";
 import { StatusCard } from "./StatusCard";
 
+/** The state of the player's own syncing. Trouble stands above the mountain; good news waits below it. */
+export interface SyncSlot {
+  status: ReactNode;
+  inTrouble: boolean;
+}
+
 interface BoardViewProps {
   todays: Board;
-  syncStatus: ReactNode;
+  sync: SyncSlot | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
 /** A phone has one column with the answer first. Wider screens stand the mountain beside the list. */
-export function BoardView({ todays, syncStatus, onRefresh }: BoardViewProps): ReactElement {
+export function BoardView({ todays, sync, onRefresh }: BoardViewProps): ReactElement {
   const { board, choice } = useShownBoard(todays);
   const seat = useSeat(board);
   const openPlayer = useOpenPlayer();
   const panes = usePanes();
   const { state, code } = board.league;
+  const ownSync = state === "active" && seat ? sync : undefined;
 
   const mountain = (
     <Card flush className={panes === 1 ? "h-[340px]" : "mb-5 mt-1 flex-1"}>
@@ -39,12 +46,13 @@ export function BoardView({ todays, syncStatus, onRefresh }: BoardViewProps): Re
     <>
       {state === "finished" ? <ChampionCard board={board} /> : <StatusCard board={board} seat={seat} />}
       <DayNotices board={board} choice={choice} />
-      {state === "active" && seat && syncStatus}
+      {ownSync?.inTrouble && ownSync.status}
       {panes === 1 && mountain}
       {state === "lobby" && panes > 1 && (
         <QrCode text={serverUrl(`${routes.join(code)}`)} label="QR code to join this league" size={240} />
       )}
       {state === "active" && <BoardTiles board={board} seat={seat} />}
+      {!ownSync?.inTrouble && ownSync?.status}
     </>
   );
   const standings = (

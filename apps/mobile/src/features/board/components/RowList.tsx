@@ -21,6 +21,8 @@ export function RowList<Item>({ onRefresh, minHeight, ...list }: RowListProps<It
       tabIndex={0}
       initialNumToRender={16}
       windowSize={7}
+      // On Android, clipping takes the focus from a search field in the header.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 20, paddingTop: 4, paddingBottom: 24, minHeight }}
       refreshControl={<RefreshControl refreshing={refreshing} tintColor={colors.brand} onRefresh={refresh} />}

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/shared/components/ui/IconButton";
 import { Segmented } from "@/shared/components/ui/Segmented";
+import { Text } from "@/shared/components/ui/Text";
 import { TextField } from "@/shared/components/ui/TextField";
 import type { DayChoice } from "../hooks/useShownBoard";
-import { countPlayers } from "../services/standings";
+import { countPlayers, isInPlay } from "../services/standings";
 
 /** Fewer than this fit on a screen. */
 const SEARCH_FROM_PLAYERS = 9;
@@ -71,6 +72,12 @@ export function StandingsTools({
           />
           {action}
         </View>
+      )}
+      {isInPlay(board) && (
+        <Text variant="caption" color="muted" className="px-1">
+          Places follow day {board.day.dayIndex}’s{" "}
+          {board.league.mode === "solo" ? "steps" : "steps per player"}.
+        </Text>
       )}
     </View>
   );

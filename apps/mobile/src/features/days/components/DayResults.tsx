@@ -66,7 +66,7 @@ interface ResultListProps {
 function ResultList({ day, board, filter, onFilter }: ResultListProps): ReactElement {
   const seat = useSeat(board);
   const now = useNow();
-  const query = useLeagueQuery(["day", day.dayIndex], (source) =>
+  const query = useLeagueQuery(["day", day.dayIndex, day.closed ? "closed" : "open"], (source) =>
     source.get(`/days/${day.dayIndex}`, dayResultsSchema),
   );
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { BoardScreen } from "@/features/board/components/BoardScreen";
 import { useBoard } from "@/features/board/hooks/useBoard";
 import { SyncStatus } from "@/features/steps/components/SyncStatus";
+import { useStatusLine } from "@/features/steps/hooks/useStatusLine";
 import { useSyncWhileOpen } from "@/features/steps/hooks/useSyncWhileOpen";
 import { syncSteps } from "@/features/steps/services/syncSteps";
 import { routes } from "@/shared/config/routes";
@@ -10,10 +11,17 @@ import { LeagueHeader } from "./LeagueHeader";
 
 export function MemberBoardScreen(): ReactElement {
   const { data, isFetchedAfterMount, isSuccess } = useBoard();
+  const { tone } = useStatusLine();
   useSyncWhileOpen();
   // A kept Board may be from before the start, and the Lobby would send the viewer straight back.
   if (isFetchedAfterMount && isSuccess && data.league.state === "lobby") {
     return <Redirect href={routes.lobby(data.league.id)} />;
   }
-  return <BoardScreen header={<LeagueHeader />} syncStatus={<SyncStatus />} beforeRefresh={syncSteps} />;
+  return (
+    <BoardScreen
+      header={<LeagueHeader />}
+      sync={{ status: <SyncStatus />, inTrouble: tone === "warning" || tone === "danger" }}
+      beforeRefresh={syncSteps}
+    />
+  );
 }
