@@ -2,7 +2,7 @@ import { startBlockers, type Board } from "@step-league/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useIsWide } from "@/features/board/hooks/useIsWide";
+import { usePanes } from "@/features/board/hooks/usePanes";
 import { SyncStatus } from "@/features/steps/components/SyncStatus";
 import { Screen } from "@/shared/components/layout/Screen";
 import { Button } from "@/shared/components/ui/Button";
@@ -39,7 +39,7 @@ export function Lobby({
   const hosting = league.hostId === viewerId;
   const playing = findSeat(board, ({ userId }) => userId === viewerId) !== undefined;
   const check = useStartCheck(board, hosting).data;
-  const twoColumns = useIsWide();
+  const twoColumns = usePanes() > 1;
   // On a phone the rules would otherwise lie under a hundred rows.
   const tabbed = !twoColumns && countPlayers(board) >= LONG_ROSTER;
   const [tab, setTab] = useState<"players" | "league">("players");
