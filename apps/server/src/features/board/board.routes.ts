@@ -17,7 +17,7 @@ import { codeParams, leagueParams, readAsInsider, readByCode, type Reading } fro
 import { buildBoard } from "./board.view";
 import { daysView } from "./days.view";
 
-const MAX_CACHED_BYTES = 48 * 1024 * 1024;
+const MAX_CACHED_BYTES = 32 * 1024 * 1024;
 /** An answer also keeps its compressed copy, and a small one the pooled memory around it. */
 const cachedBytes = (answer: Answer): number => Math.ceil(answer.body.length * 1.3) + Buffer.poolSize;
 

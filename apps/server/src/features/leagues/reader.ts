@@ -7,8 +7,7 @@ import { settleEach } from "../closing/closer";
 import { isDue } from "../closing/settle";
 import { loadSnapshot, type Snapshot } from "./snapshot";
 
-/** About 40 MB. */
-const MAX_CACHED_PLAYERS = 50_000;
+const MAX_CACHED_PLAYERS = 30_000;
 /** A league's own row and closed days weigh about as much as this many players. */
 const LEAGUE_WEIGHT = 5;
 
