@@ -31,6 +31,7 @@ beforeAll(() => {
   for (const path of [
     "app.config.ts",
     "package.json",
+    "tailwind.config.ts",
     "react-native.config.js",
     "plugins",
     "assets",
