@@ -177,6 +177,8 @@ test("the header switches league, and the menu explains, exports and leaves", as
   await see(page, "starts at 5,000 steps and rises by 300 a day, to 8,900");
   expect(await seriousAccessProblems(page)).toEqual([]);
   await press(page.getByRole("dialog", { name: "How it works" }), "Close");
+  await press(page, "League menu");
+  await see(page, "Share the live page");
   await seeNo(page, "Export results");
 
   await press(page, /Leave league/);

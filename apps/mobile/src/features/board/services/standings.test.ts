@@ -1,4 +1,4 @@
-import { playedBoard, type Story } from "../test/playedBoard";
+import { playedBoard, type Story } from "../../../../test/playedBoard";
 import { standingsItems } from "./standings";
 
 function listed(story: Story, search = "") {

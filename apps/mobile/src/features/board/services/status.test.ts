@@ -1,4 +1,4 @@
-import { playedBoard, type Story } from "../test/playedBoard";
+import { playedBoard, type Story } from "../../../../test/playedBoard";
 import { findSeat } from "./standings";
 import { statusOf } from "./status";
 

@@ -1,4 +1,4 @@
-import { playedBoard } from "@/features/board/test/playedBoard";
+import { playedBoard } from "../../../../test/playedBoard";
 import { decidingRule } from "./decidingRule";
 
 test.each<[Record<string, number[]>, string]>([

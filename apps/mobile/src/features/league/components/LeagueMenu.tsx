@@ -16,11 +16,12 @@ export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => vo
   const seat = useSeat(board);
   const isHost = useIsHost(board);
   const spreadsheet = useExport(league);
-  const [inner, setInner] = useState<"rules" | "leave">();
-  const closeInner = (): void => setInner(undefined);
+  const [next, setNext] = useState<"rules" | "leave">();
   const shareLiveLink = (): void =>
     void shareText(`Follow ${league.name} live: ${shareUrl(routes.watch(league.code))}`);
 
+  if (next === "rules") return <RulesSheet visible board={board} onClose={onClose} />;
+  if (next === "leave") return <LeaveSheet visible league={league} onClose={onClose} />;
   return (
     <Sheet visible title={league.name} onClose={onClose}>
       <RowGroup>
@@ -28,7 +29,7 @@ export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => vo
           icon="help-circle-outline"
           title="How it works"
           subtitle="This league's rules"
-          onPress={() => setInner("rules")}
+          onPress={() => setNext("rules")}
         />
         <ListRow
           icon="share-outline"
@@ -50,13 +51,10 @@ export function LeagueMenu({ board, onClose }: { board: Board; onClose: () => vo
             icon="exit-outline"
             color="danger"
             title={isHost ? "Stop playing" : "Leave league"}
-            onPress={() => setInner("leave")}
+            onPress={() => setNext("leave")}
           />
         )}
       </RowGroup>
-      {/* Inside this sheet, because an iPhone shows a second modal only from within the first. */}
-      <RulesSheet board={board} visible={inner === "rules"} onClose={closeInner} />
-      <LeaveSheet league={league} visible={inner === "leave"} onClose={closeInner} />
     </Sheet>
   );
 }

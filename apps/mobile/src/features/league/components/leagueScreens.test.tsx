@@ -3,7 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
 import { Share } from "react-native";
 import { LeagueTabs } from "@/features/board/components/LeagueTabs";
-import { playedBoard, type Story } from "@/features/board/test/playedBoard";
+import { playedBoard, type Story } from "../../../../test/playedBoard";
 import { syncSteps } from "@/features/steps/services/syncSteps";
 import { api } from "@/shared/api/client";
 import { queryClient } from "@/shared/api/queryClient";
