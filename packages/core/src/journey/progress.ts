@@ -1,4 +1,4 @@
-export const METERS_PER_STEP = 0.75;
+const METERS_PER_STEP = 0.75;
 export const SUPPLY_DROP_METERS = 1_000;
 export const MIN_ROUTE_METERS = 1_000;
 export const MAX_ROUTE_METERS = 500_000;

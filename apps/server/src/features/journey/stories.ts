@@ -6,7 +6,7 @@ import { bestOf, type PlaceFacts } from "./atlas/places";
 // Every sentence states a fact from the place list, or one worked out from it. None tells any history.
 
 /** `hub` is the best-known place for some way around, which may be this one. */
-export type StoryFacts = PlaceFacts & { hub: PlaceFacts };
+type StoryFacts = PlaceFacts & { hub: PlaceFacts };
 
 /** The other stops of the route, which a story compares its place with. */
 type Company = { previous: StoryFacts | undefined; all: StoryFacts[] };

@@ -8,7 +8,7 @@ import { Roads } from "./roads";
 export type Atlas = { roads: Roads; places: Places; search: PlaceSearch; land: Land };
 
 /** Each part is indexed as its file arrives, so other requests get turns in between. */
-export async function readAtlas(folder: string): Promise<Atlas> {
+async function readAtlas(folder: string): Promise<Atlas> {
   const roads = new Roads(await readColumns(folder, "roads"));
   const land = new Land(await readColumns(folder, "land"));
   const places = new Places(await readColumns(folder, "places"));

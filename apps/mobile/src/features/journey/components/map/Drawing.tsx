@@ -56,7 +56,7 @@ export function Drawing({ sheet, size, camera, live, walked, ahead, pins }: Draw
   const labels = withoutOverlaps(
     [
       ...placed.flatMap(({ pin: { name, kind }, x, y }): Label[] =>
-        name ? [{ name, x, y, strong: true, always: kind === "start" || kind === "destination" }] : [],
+        name ? [{ name, x, y, strong: true, always: kind === "destination" }] : [],
       ),
       ...(sheet?.places ?? []).map(([name, x, y]) => ({
         name,
