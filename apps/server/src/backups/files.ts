@@ -45,12 +45,15 @@ export async function withDraft<T>(draft: string, use: (draft: string) => Promis
 /** The file gets its name only once it is whole and on the disk. */
 export function writeBackup(file: string, fill: (draft: string) => Promise<unknown>): Promise<void> {
   // Automatic backups of one kind share a draft, so that crashes cannot pile them up.
-  return withDraft(`${file.replace(/-[\d-]+T\d+Z\.db$/, "")}.partial`, async (draft) => {
-    await fill(draft);
-    const handle = await open(draft, "r+");
-    await handle.sync().finally(() => handle.close());
-    await rename(draft, file);
-  });
+  return withDraft(
+    `${file.replace(/(?<=daily|before-upgrade)-[\d-]+T\d+Z\.db$/, "")}.partial`,
+    async (draft) => {
+      await fill(draft);
+      const handle = await open(draft, "r+");
+      await handle.sync().finally(() => handle.close());
+      await rename(draft, file);
+    },
+  );
 }
 
 export async function backUpEmbedded(

@@ -2,16 +2,23 @@ import { invalidInput, Refusal } from "../../http/refusal";
 
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 const MAX_MEGAPIXELS = 16;
+/** The app sends a few dozen KB, so hundreds of its photos can wait their turn. */
+const MAX_WAITING_BYTES = 8 * MAX_PHOTO_BYTES;
 const STORED_SIDE = 256;
 /** The first bytes of JPEG, PNG and WebP. No other decoder, such as SVG's, ever sees an upload. */
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
 let previous: Promise<unknown> = Promise.resolve();
+let waitingBytes = 0;
 
 /** A small square JPEG with no metadata. One photo is decoded at a time, which bounds the memory. */
 export function preparePhoto(upload: Buffer): Promise<Buffer> {
   if (upload.length > MAX_PHOTO_BYTES) throw tooLarge(`${MAX_PHOTO_BYTES / 1024 / 1024} MB`);
-  const photo = previous.then(() => reencode(upload));
+  if (waitingBytes + upload.length > MAX_WAITING_BYTES) {
+    throw new Refusal("UNAVAILABLE", "The server is busy with other photos. Try again in a moment.");
+  }
+  waitingBytes += upload.length;
+  const photo = previous.then(() => reencode(upload)).finally(() => (waitingBytes -= upload.length));
   previous = photo.catch(() => undefined);
   return photo;
 }
