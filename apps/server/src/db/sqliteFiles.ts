@@ -1,3 +1,4 @@
+import { open } from "node:fs/promises";
 import Database from "better-sqlite3";
 
 const LOCK_WAIT_MS = 2000;
@@ -24,17 +25,25 @@ export async function snapshotSqlite(
   onProgress?: (share: number) => void,
 ): Promise<void> {
   const source = new Database(from, { fileMustExist: true });
+  const copy = await open(to, "r+");
+  let flushing: Promise<unknown> | undefined;
   try {
     // Without a read in progress, SQLite would start the copy again after every write.
     source.exec("begin; select count(*) from sqlite_schema");
     await source.backup(to, {
       progress({ totalPages, remainingPages }) {
         onProgress?.(1 - remainingPages / totalPages);
+        // SQLite's own flush at the end blocks the process, so little is left for it. It reports any failure.
+        flushing ??= copy.datasync().then(
+          () => (flushing = undefined),
+          () => undefined,
+        );
         return 256;
       },
     });
     onProgress?.(1);
   } finally {
     source.close();
+    await copy.close();
   }
 }
