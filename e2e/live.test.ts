@@ -1,6 +1,14 @@
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { closeOf, lobbyOf, playDay, signInAll, startedWith, walk } from "../apps/server/test/leagues";
+import {
+  closeOf,
+  lobbyOf,
+  playDay,
+  signInAll,
+  signInCrowd,
+  startedWith,
+  walk,
+} from "../apps/server/test/leagues";
 import { ok, see, seriousAccessProblems, startApp } from "./support/app";
 import { openTab, part, poll, press } from "./support/league";
 
@@ -79,6 +87,20 @@ test("a TV follows a league from lobby to champion by itself, and names stay tex
   await poll(page);
   await see(page, `${markup} wins`);
   expect(await page.locator('img[src="x"], b').count()).toBe(0);
+});
+
+test("a TV can page through a long list by itself", async () => {
+  const { server, open } = await startApp();
+  const league = await startedWith(await signInCrowd(server, 20));
+  const page = await open(`/watch/${league.code}`, TV);
+
+  await press(page, "Scroll by itself");
+  await page.getByRole("button", { name: "Stop scrolling" }).waitFor();
+  await poll(page);
+
+  await expect
+    .poll(() => part(page, "standings").evaluate((list) => list.scrollTop), { timeout: 30_000 })
+    .toBeGreaterThan(0);
 });
 
 test("an unchanged Board costs a 304, and a hidden page asks for nothing", async () => {

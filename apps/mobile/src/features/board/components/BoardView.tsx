@@ -2,17 +2,16 @@ import type { Board } from "@step-league/core";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { ChampionCard } from "@/features/champion/components/ChampionCard";
-import { QrCode } from "@/features/lobby/components/QrCode";
+import { Podium } from "@/features/champion/components/Podium";
 import { Mountain } from "@/features/mountain/components/Mountain";
 import { Card } from "@/shared/components/ui/Card";
-import { routes } from "@/shared/config/routes";
-import { serverUrl } from "@/shared/config/server";
 import { usePanes } from "../hooks/usePanes";
 import { useOpenPlayer } from "../hooks/useOpenPlayer";
 import { useSeat } from "../hooks/useSeat";
 import { useShownBoard } from "../hooks/useShownBoard";
 import { BoardTiles } from "./BoardTiles";
 import { DayNotices } from "./DayNotices";
+import { ScanToJoin } from "./ScanToJoin";
 import { Standings } from "./Standings";
 import { StatusCard } from "./StatusCard";
 
@@ -38,20 +37,20 @@ export function BoardView({ todays, sync, onRefresh }: BoardViewProps): ReactEle
   const ownSync = state === "active" && seat ? sync : undefined;
 
   const mountain = (
-    <Card flush className={panes === 1 ? "h-[340px]" : "mb-5 mt-1 flex-1"}>
+    <Card flush className={panes === 1 ? "h-[340px]" : "flex-1"}>
       <Mountain board={board} viewerMembershipId={seat?.member.id ?? null} onOpenPlayer={openPlayer} />
     </Card>
   );
+  const tiles = state === "active" && <BoardTiles board={board} seat={seat} />;
   const summary = (
     <>
+      {state === "finished" && panes === 3 && <Podium units={board.units} />}
       {state === "finished" ? <ChampionCard board={board} /> : <StatusCard board={board} seat={seat} />}
       <DayNotices board={board} choice={choice} />
       {ownSync?.inTrouble && ownSync.status}
       {panes === 1 && mountain}
-      {state === "lobby" && panes > 1 && (
-        <QrCode text={serverUrl(`${routes.join(code)}`)} label="QR code to join this league" size={240} />
-      )}
-      {state === "active" && <BoardTiles board={board} seat={seat} />}
+      {state === "lobby" && panes > 1 && <ScanToJoin code={code} />}
+      {panes !== 2 && tiles}
       {!ownSync?.inTrouble && ownSync?.status}
     </>
   );
@@ -69,7 +68,10 @@ export function BoardView({ todays, sync, onRefresh }: BoardViewProps): ReactEle
           </ScrollView>
         </View>
       )}
-      {mountain}
+      <View className="flex-1 gap-3 pb-5 pt-1">
+        {mountain}
+        {panes === 2 && tiles}
+      </View>
       <View className="w-[28%] min-w-[410px]">{standings}</View>
     </View>
   );

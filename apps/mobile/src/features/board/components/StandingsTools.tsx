@@ -43,7 +43,7 @@ export function StandingsTools({
           onChange={choice.pick}
         />
       )}
-      {countPlayers(board.units) >= SEARCH_FROM_PLAYERS && (
+      {countPlayers(board) >= SEARCH_FROM_PLAYERS && (
         <View className="flex-row items-center gap-2">
           <TextField
             label={label}
@@ -75,8 +75,8 @@ export function StandingsTools({
       )}
       {isInPlay(board) && (
         <Text variant="caption" color="muted" className="px-1">
-          Places follow day {board.day.dayIndex}’s{" "}
-          {board.league.mode === "solo" ? "steps" : "steps per player"}.
+          In order of day {board.day.dayIndex}’s {board.league.mode === "solo" ? "steps" : "steps per player"}
+          .
         </Text>
       )}
     </View>

@@ -35,7 +35,7 @@ export function isInPlay(board: Board): boolean {
   return board.openDays.includes(board.day.dayIndex);
 }
 
-export function countPlayers(units: readonly BoardUnit[]): number {
+export function countPlayers({ units }: Board): number {
   return units.reduce((count, unit) => count + unit.size, 0);
 }
 

@@ -28,8 +28,9 @@ export function statusOf(board: Board, seat: Seat | null, now: number): Status {
   return { ...(seat ? playerStatus(board, seat, now) : fieldStatus(board)), clock: clockOf(board.day, now) };
 }
 
-function lobbyStatus({ league, units }: Board): Status {
-  const players = countPlayers(units);
+function lobbyStatus(board: Board): Status {
+  const { league } = board;
+  const players = countPlayers(board);
   return {
     mood: "waiting",
     label: "Not started",

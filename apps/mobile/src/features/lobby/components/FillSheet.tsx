@@ -1,10 +1,10 @@
 import { unitCountRange, type Board } from "@step-league/core";
 import { useState, type ReactElement } from "react";
+import { countPlayers } from "@/features/board/services/standings";
 import { ConfirmSheet } from "@/shared/components/layout/ConfirmSheet";
 import { Stepper } from "@/shared/components/ui/Stepper";
 import { plural } from "@/shared/format/numbers";
 import { balanceUnits } from "../api/lobby.api";
-import { countPlayers } from "../services/roster";
 
 export function FillSheet({ board, onClose }: { board: Board; onClose: () => void }): ReactElement {
   const { id, mode } = board.league;

@@ -2,6 +2,7 @@ import { startBlockers, type Board } from "@step-league/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { countPlayers, findSeat } from "@/features/board/services/standings";
 import { usePanes } from "@/features/board/hooks/usePanes";
 import { SyncStatus } from "@/features/steps/components/SyncStatus";
 import { Screen } from "@/shared/components/layout/Screen";
@@ -13,7 +14,7 @@ import { routes } from "@/shared/config/routes";
 import { MODE_NAMES } from "@/shared/format/modes";
 import { useSession } from "@/state/session.store";
 import { useStartCheck } from "../hooks/useLobby";
-import { countPlayers, findSeat, LONG_ROSTER, type LobbyDialog } from "../services/roster";
+import { LONG_ROSTER, type LobbyDialog } from "../services/roster";
 import { InviteCard } from "./InviteCard";
 import { LobbyDialogs } from "./LobbyDialogs";
 import { LobbyMenu } from "./LobbyMenu";
@@ -37,7 +38,7 @@ export function Lobby({
   const viewerId = useSession((session) => session.user?.id);
   const [dialog, setDialog] = useState<LobbyDialog | null>(null);
   const hosting = league.hostId === viewerId;
-  const playing = findSeat(board, ({ userId }) => userId === viewerId) !== undefined;
+  const playing = findSeat(board, ({ userId }) => userId === viewerId) !== null;
   const check = useStartCheck(board, hosting).data;
   const twoColumns = usePanes() > 1;
   // On a phone the rules would otherwise lie under a hundred rows.

@@ -1,11 +1,12 @@
 import type { Board } from "@step-league/core";
 import type { ReactNode } from "react";
+import { findSeat } from "@/features/board/services/standings";
 import { JoinSheet } from "@/features/join/components/JoinSheet";
 import { ProOfferSheet } from "@/features/store/components/ProOfferSheet";
 import { ConfirmSheet } from "@/shared/components/layout/ConfirmSheet";
 import { cancelLeague } from "../api/lobby.api";
 import { goHomeWithout } from "../services/goHomeWithout";
-import { findSeat, type LobbyDialog } from "../services/roster";
+import type { LobbyDialog } from "../services/roster";
 import { FillSheet } from "./FillSheet";
 import { LeaveSheet } from "./LeaveSheet";
 import { MemberSheet } from "./MemberSheet";

@@ -1,12 +1,13 @@
 import type { Board, BoardUnit } from "@step-league/core";
 import { useState, type ReactElement } from "react";
+import { countPlayers } from "@/features/board/services/standings";
 import { Section } from "@/shared/components/layout/Section";
 import { Card } from "@/shared/components/ui/Card";
 import { RowGroup } from "@/shared/components/ui/RowGroup";
 import { Text } from "@/shared/components/ui/Text";
 import { TextField } from "@/shared/components/ui/TextField";
 import { matchesSearch } from "@/shared/format/names";
-import { countPlayers, listedUnits, LONG_ROSTER, type LobbyDialog } from "../services/roster";
+import { listedUnits, LONG_ROSTER, type LobbyDialog } from "../services/roster";
 import { MemberRow } from "./MemberRow";
 import { UnitCard } from "./UnitCard";
 import { UnitTools } from "./UnitTools";

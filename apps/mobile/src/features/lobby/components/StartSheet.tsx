@@ -1,6 +1,7 @@
 import type { Board } from "@step-league/core";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
+import { countPlayers } from "@/features/board/services/standings";
 import { Fact } from "@/features/create/components/Fact";
 import { earliestOutText } from "@/features/create/services/ruleWords";
 import { Notice } from "@/shared/components/feedback/Notice";
@@ -11,7 +12,6 @@ import { plural } from "@/shared/format/numbers";
 import { colors } from "@/shared/theme/tokens";
 import { startLeague } from "../api/lobby.api";
 import { useStartCheck } from "../hooks/useLobby";
-import { countPlayers } from "../services/roster";
 
 export function StartSheet({ board, onClose }: { board: Board; onClose: () => void }): ReactElement {
   const { league } = board;

@@ -2,12 +2,13 @@ import { unitCountRange, type Board } from "@step-league/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { countPlayers } from "@/features/board/services/standings";
 import { messageOf } from "@/shared/api/ApiError";
 import { toast } from "@/shared/components/feedback/toast";
 import { Button } from "@/shared/components/ui/Button";
 import { IconButton } from "@/shared/components/ui/IconButton";
 import { balanceUnits } from "../api/lobby.api";
-import { countPlayers, type LobbyDialog } from "../services/roster";
+import type { LobbyDialog } from "../services/roster";
 
 export function UnitTools({
   board,

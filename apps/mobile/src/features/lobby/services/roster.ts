@@ -1,4 +1,4 @@
-import type { Board, BoardMember, BoardUnit } from "@step-league/core";
+import type { Board, BoardUnit } from "@step-league/core";
 import { matchesSearch } from "@/shared/format/names";
 
 const BY_NAME = new Intl.Collator("en", { numeric: true });
@@ -10,19 +10,6 @@ export type LobbyDialog =
 
 /** From this many players on, the list needs a search and a tab of its own. */
 export const LONG_ROSTER = 12;
-
-export function countPlayers(board: Board): number {
-  return board.units.reduce((count, unit) => count + unit.members.length, 0);
-}
-
-export function findSeat(
-  board: Board,
-  matches: (member: BoardMember) => boolean,
-): { member: BoardMember; unit: BoardUnit } | undefined {
-  return board.units
-    .flatMap((unit) => unit.members.map((member) => ({ member, unit })))
-    .find(({ member }) => matches(member));
-}
 
 /**
  * The units to list. The viewer's comes first, and the rest go by name, so that
