@@ -70,7 +70,7 @@ test("a TV follows a league from lobby to champion by itself, and names stay tex
   await ok(ana.patch("/me", { displayName: markup }));
   const league = await lobbyOf([ana, ben], { name: "</title><b>Q&A</b>", passesPerPlayer: 0 });
   const page = await open(`/watch/${league.code}`, TV);
-  await see(part(page, "status"), `${league.code} is the code to join`);
+  await see(part(page, "status"), `${league.code} to join`);
   await see(page, "</title><b>Q&A</b>");
 
   await ok(ana.post(`/leagues/${league.id}/start`));

@@ -35,7 +35,7 @@ function lobbyStatus(board: Board): Status {
     mood: "waiting",
     label: "Not started",
     figure: league.code,
-    words: "is the code to join",
+    words: "to join",
     progress: {
       share: players / league.playerCap,
       text: `${plural(players, "player")} joined`,

@@ -12,7 +12,7 @@ import { routes } from "@/shared/config/routes";
 import { formatTime } from "@/shared/format/dates";
 
 const STATES = {
-  lobby: { label: "Getting ready", color: "accent" },
+  lobby: { label: "Lobby", color: "accent" },
   active: { label: "Live", color: "brand" },
   finished: { label: "Finished", color: "gold" },
 } as const;

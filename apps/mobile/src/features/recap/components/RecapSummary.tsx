@@ -43,7 +43,7 @@ export function RecapSummary({
         <MetricTile
           icon="cut"
           color="danger"
-          label="Most eliminations"
+          label="Hardest day"
           value={hardest ? `Day ${hardest.dayIndex}` : "None"}
           caption={hardest ? `${plural(hardest.players, "player")} went out` : "Everybody finished"}
         />

@@ -16,7 +16,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, color, title, message, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="w-full max-w-[360px] grow items-center justify-center gap-2 self-center px-2 py-6">
+    <View className="w-full max-w-[360px] grow items-center justify-center gap-2 self-center px-5 py-6">
       <IconCircle icon={icon} color={color} size={96} />
       <Text role="heading" aria-level={2} variant="heading" className="pt-3 text-center">
         {title}
