@@ -21,6 +21,8 @@ async function photograph(path: string, shows: string, options: VisitOptions): P
   const page = await newVisitor(browser, server.url, visit);
   await page.goto(path, { waitUntil: "networkidle" });
   await page.getByText(shows).first().waitFor();
+  if (await page.getByTestId("mountain").isVisible())
+    await page.getByTestId("mountain").evaluate((panel) => panel.scrollIntoView({ block: "nearest" }));
   // Photos load last, and fade in.
   await page.waitForTimeout(2000);
   return page.screenshot();
@@ -54,11 +56,11 @@ await mkdir(OUT_DIR, { recursive: true });
 await savePhones([
   await photograph("/", leagues.climb.name, { as: player }),
   await photograph(`/league/${leagues.climb.id}/board`, "Cut line", { as: player }),
-  await photograph(`/league/${leagues.team.id}/days`, "Day 1", { as: player }),
+  await photograph(`/league/${leagues.climb.id}/days`, "Day 1", { as: player }),
   await photograph(`/league/${leagues.finished.id}/champion`, "Champion", { as: player }),
 ]);
 const tv = await photograph(`/watch/${leagues.climb.code}`, "Cut line", {
-  viewport: { width: 1440, height: 900 },
+  viewport: { width: 1600, height: 1000 },
 });
 await sharp(tv).webp(WEBP).toFile(join(OUT_DIR, "live-page.webp"));
 

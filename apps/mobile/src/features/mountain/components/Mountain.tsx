@@ -33,14 +33,7 @@ export const Mountain = memo(function Mountain({
 
   return (
     <View className="flex-1" style={{ backgroundColor: scene.sky[1] }} onLayout={measure}>
-      {frame && (
-        <Scene
-          key={`${board.league.id} ${frame.width} ${frame.height}`}
-          climb={climb}
-          frame={frame}
-          onOpenPlayer={onOpenPlayer}
-        />
-      )}
+      {frame && <Scene key={board.league.id} climb={climb} frame={frame} onOpenPlayer={onOpenPlayer} />}
     </View>
   );
 });

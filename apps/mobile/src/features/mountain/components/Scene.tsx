@@ -40,6 +40,11 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
     if (!camera.exploring.get()) camera.flyTo(opening);
   }, [camera, opening]);
 
+  // A resized panel has new bounds.
+  useEffect(() => {
+    if (camera.exploring.get()) camera.jumpTo(withinBounds(camera.frame, camera.goal()));
+  }, [camera]);
+
   const explore = (shot: Shot): void => {
     camera.exploring.set(true);
     camera.flyTo(withinBounds(frame, shot));

@@ -14,7 +14,7 @@ export interface Crowd {
 /** Parties within this many faces of each other share a crowd. */
 const GATHERING = 2.1;
 /** A crowd covers about this much of the world, so it shows more faces the closer one looks. */
-const CROWD_AREA = 17_000;
+const CROWD_AREA = 48_000;
 /** A field that covers no more than this shows in full: 8 players on a phone, about 35 on a TV. */
 const FIELD_AREA = 135_000;
 const FOLDED_CELLS = 2;
@@ -57,6 +57,6 @@ export function crowdsOf(parties: Party[], cellInWorld: number, closest: boolean
       : Math.floor(CROWD_AREA / cellInWorld ** 2);
   return gather(parties, GATHERING * cellInWorld).map((group) =>
     // Those who are out give way first.
-    thin(group, group[0].standing === "out" ? Math.floor(room / 2) : Math.max(3, room)),
+    thin(group, group[0].standing === "out" ? Math.floor(room / 4) : Math.max(3, room)),
   );
 }
