@@ -74,6 +74,7 @@ export async function trimLibraries(outDir: string): Promise<void> {
   await Promise.all([
     trimIcons(source, outDir),
     trimLibrary(GESTURES, reexport(GESTURES), outDir),
+    trimLibrary("react-native-svg", reexport("react-native-svg", ["default"]), outDir),
     trimLibrary(REANIMATED, reexport(REANIMATED, FOR_GESTURES), outDir),
     // Unless jitless, zod tries eval, which the page's CSP forbids and reports.
     trimLibrary(

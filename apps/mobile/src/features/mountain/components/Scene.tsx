@@ -45,11 +45,15 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
     if (camera.exploring.get()) camera.jumpTo(withinBounds(camera.frame, camera.goal()));
   }, [camera]);
 
+  const own = climb.parties.filter((party) => party.hasViewer);
   const explore = (shot: Shot): void => {
     camera.exploring.set(true);
     camera.flyTo(withinBounds(frame, shot));
   };
-  const zoomIn = (): void => explore(closerShot(frame, climb.parties, camera.goal()));
+  const zoomIn = (): void => {
+    const firstLook = own.length > 0 && !camera.exploring.get();
+    explore(closerShot(frame, firstLook ? own : climb.parties, camera.goal()));
+  };
   const zoomOut = (): void => explore({ ...camera.goal(), scale: camera.goal().scale / frame.zoomStep });
   const findMe = (): void => explore(viewerShot(frame, markers, camera.goal().scale));
 
@@ -85,15 +89,11 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
           {climb.today !== null && <CutLine camera={camera} day={climb.today} days={climb.days} />}
         </View>
         {markers.map((marker) => (
-          <Pin key={marker.key} marker={marker} camera={camera}>
+          <Pin key={`${marker.key} ${marker.spots.length}`} marker={marker} camera={camera}>
             {draw(marker)}
           </Pin>
         ))}
-        <Controls
-          onZoomIn={zoomIn}
-          onZoomOut={zoomOut}
-          onFindMe={climb.parties.some((party) => party.hasViewer) ? findMe : null}
-        />
+        <Controls onZoomIn={zoomIn} onZoomOut={zoomOut} onFindMe={own.length > 0 ? findMe : null} />
       </View>
     </GestureDetector>
   );

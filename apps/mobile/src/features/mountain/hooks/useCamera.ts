@@ -1,24 +1,23 @@
 import { useMemo } from "react";
 import {
   Easing,
-  useDerivedValue,
+  useAnimatedReaction,
   useSharedValue,
   withDecay,
   withTiming,
-  type DerivedValue,
   type SharedValue,
 } from "react-native-reanimated";
 import { boundsAt, levelAt, type Frame, type Shot } from "../services/camera";
 import type { Point } from "../services/world";
 
+const REGROUP = { duration: 260, easing: Easing.out(Easing.cubic) };
 const FLIGHT = { duration: 450, easing: Easing.out(Easing.cubic) };
 
 /** It lives in shared values, so moving it never renders. */
 export interface Camera {
   frame: Frame;
-  /** For animated styles, which follow it. */
-  view: DerivedValue<Shot>;
-  level: DerivedValue<number>;
+  /** For animated styles, which follow it. While crowds regroup, its level lies between two whole ones. */
+  view: SharedValue<Shot & { level: number }>;
   /** The scale is still changing, so the land need not be sharp yet. */
   zooming: SharedValue<boolean>;
   /** The user has taken the camera from its opening shot. */
@@ -40,8 +39,29 @@ export function useCamera(frame: Frame, opening: Shot): Camera {
   const destination = useSharedValue<Shot | null>(null);
   const zooming = useSharedValue(false);
   const exploring = useSharedValue(false);
-  const view = useDerivedValue(() => ({ x: x.get(), y: y.get(), scale: scale.get() }));
-  const level = useDerivedValue(() => levelAt(frame, scale.get()));
+  const level = useSharedValue(levelAt(frame, opening.scale));
+  const view = useSharedValue({ ...opening, level: levelAt(frame, opening.scale) });
+  const frameAsked = useSharedValue(false);
+
+  useAnimatedReaction(
+    () => levelAt(frame, scale.get()),
+    (next, previous) => {
+      if (next !== previous) level.set(withTiming(next, REGROUP));
+    },
+  );
+
+  // Two fingers and three animations may each move the camera within a frame. The picture follows once.
+  useAnimatedReaction(
+    () => [x.get(), y.get(), scale.get(), level.get()],
+    () => {
+      if (frameAsked.get()) return;
+      frameAsked.set(true);
+      requestAnimationFrame(() => {
+        frameAsked.set(false);
+        view.set({ x: x.get(), y: y.get(), scale: scale.get(), level: level.get() });
+      });
+    },
+  );
 
   return useMemo(() => {
     const shot = (): Shot => {
@@ -51,7 +71,6 @@ export function useCamera(frame: Frame, opening: Shot): Camera {
     return {
       frame,
       view,
-      level,
       zooming,
       exploring,
       shot,
@@ -82,5 +101,5 @@ export function useCamera(frame: Frame, opening: Shot): Camera {
         y.set(withDecay({ velocity: -velocity.y / scale.get(), clamp: bounds.y }));
       },
     };
-  }, [frame, view, level, zooming, exploring, destination, x, y, scale]);
+  }, [frame, view, zooming, exploring, destination, x, y, scale]);
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { boardOf } from "../test/boards";
 import { frameOf, levelAt, toPanel } from "./camera";
 import { climbOf, cutLineOf } from "./climb";

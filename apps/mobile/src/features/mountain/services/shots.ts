@@ -56,13 +56,13 @@ export function viewerShot(frame: Frame, markers: Marker[], current: number): Sh
   return withinBounds(frame, { x, y, scale });
 }
 
-/** A step closer, toward the viewer or else whoever is nearest the middle, so that the button never zooms into bare rock. */
+/** A step closer, toward whoever is nearest the middle, so that the button never zooms into bare rock. */
 export function closerShot(frame: Frame, parties: Party[], from: Shot): Shot {
   const reach = Math.min(frame.width, frame.height) / 2 / from.scale;
   const inView = parties
-    .map(({ height, hasViewer }) => ({ ...trailAt(height), hasViewer }))
+    .map(({ height }) => trailAt(height))
     .filter((place) => distance(place, from) < reach)
-    .sort((a, b) => Number(b.hasViewer) - Number(a.hasViewer) || distance(a, from) - distance(b, from));
+    .sort((a, b) => distance(a, from) - distance(b, from));
   const { x, y } = inView[0] ?? from;
   return withinBounds(frame, { x, y, scale: from.scale * frame.zoomStep });
 }

@@ -37,6 +37,7 @@ export function Avatar({ name, photoUrl, size = 44, greyed = false }: AvatarProp
           <Image
             accessibilityLabel=""
             source={{ uri: serverUrl(photoUrl) }}
+            loading="lazy"
             recyclingKey={photoUrl}
             style={StyleSheet.absoluteFill}
           />
