@@ -18,6 +18,8 @@ import { NEAR_METERS, placeAt, refuseOpenWater } from "./findPlace";
 import { chooseStops } from "./stops";
 
 const ROAD_REACH_METERS = 20_000;
+/** Searched first, since a city has thousands of stretches within the full reach. */
+const CLOSE_ROAD_METERS = 5_000;
 const MOST_ACCESSES = 12;
 /** Roads this much further off than the nearest are as good a way in. */
 const ACCESS_SLACK_METERS = 2_000;
@@ -44,8 +46,8 @@ function lengthRefusal(fault: "tooShort" | "tooLong"): Refusal {
 }
 
 function accessesOf({ roads, land }: Atlas, point: LatLng, subject: string): Access[] {
-  const accesses = roads
-    .accessesNear(point, ROAD_REACH_METERS)
+  const close = roads.accessesNear(point, CLOSE_ROAD_METERS);
+  const accesses = (close.length >= MOST_ACCESSES ? close : roads.accessesNear(point, ROAD_REACH_METERS))
     .slice(0, MOST_ACCESSES)
     .filter(
       (access) =>

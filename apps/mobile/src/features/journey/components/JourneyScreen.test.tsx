@@ -1,5 +1,5 @@
 import * as Mapbox from "@rnmapbox/maps";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { notifyManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -72,6 +72,7 @@ async function pickBothEnds() {
 
 const posts = (url) => api.post.mock.calls.filter(([called]) => called === url);
 
+notifyManager.setNotifyFunction((notify) => act(notify));
 beforeEach(() => {
   jest.clearAllMocks();
   queryClient.setDefaultOptions({

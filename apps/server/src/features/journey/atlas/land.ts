@@ -57,6 +57,8 @@ export class Land {
   /** How much of the straight way between two points is over water. */
   waterMeters(from: LatLng, to: LatLng): number {
     const meters = distanceMeters(from, to);
+    const meetsNoShore = this.index.search(...boxAround([from, to])).length === 0;
+    if (meetsNoShore) return this.contains(from) ? 0 : meters;
     const samples = Math.ceil(meters / WATER_SAMPLE_METERS);
     let wet = 0;
     for (let sample = 0; sample < samples; sample++) {

@@ -1,4 +1,5 @@
 import type { Place } from "@step-league/core";
+import { LRUCache } from "lru-cache";
 import { at } from "./files";
 import { fold } from "./fold";
 import type { Places } from "./places";
@@ -24,6 +25,11 @@ export class PlaceSearch {
   private readonly names: TextColumn;
   private readonly otherNames: TextColumn;
   private readonly areaWords: string[];
+  /** Everyone types the same first letters, and those match the most names. */
+  private readonly recent = new LRUCache<string, Place[]>({
+    max: 1_000,
+    memoMethod: (folded) => this.search(folded.split(" ")),
+  });
 
   constructor(private readonly places: Places) {
     const { foldedNames, otherNames, areas, xs } = places.columns;
@@ -36,7 +42,10 @@ export class PlaceSearch {
   }
 
   find(query: string): Place[] {
-    const words = fold(query).split(" ");
+    return this.recent.memo(fold(query));
+  }
+
+  private search(words: string[]): Place[] {
     // "paris texas" is tried as a name, then as a name and an area.
     for (let length = words.length; length > 0 && words.length - length <= MAX_AREA_WORDS; length--) {
       const found = this.named(words.slice(0, length).join(" "), words.slice(length));
