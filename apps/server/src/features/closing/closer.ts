@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { TIERS } from "@step-league/core";
 import type { SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
@@ -7,9 +8,10 @@ import type { LeagueRow, Tables } from "../../db/tables";
 import { MINUTE_MS } from "../../lib/time";
 import { lockLeagues, settle } from "./settle";
 
-// A batch holds the event loop on SQLite and its leagues' locks on PostgreSQL, so it stays short.
-const BATCH_LEAGUES = 150;
-const BATCH_PLAYERS = 3000;
+// A batch holds the event loop on SQLite and its leagues' locks on PostgreSQL, so it is sized
+// to take about this long on the machine at hand.
+const BATCH_MS = 80;
+const BATCH_PLAYERS = { min: 1000, max: 5000 };
 const RETRY_AFTER_MS = MINUTE_MS;
 
 /** Settles these leagues together or, failing that, one by one. Gives the errors of those that failed. */
@@ -34,6 +36,7 @@ export async function settleEach(context: Context, leagueIds: string[]): Promise
 export function createCloser(context: Context): (stopping: AbortSignal) => Promise<void> {
   const { db, clock, heartbeat, log } = context;
   const failedAt = new Map<string, number>();
+  let playerBudget = BATCH_PLAYERS.min;
 
   function dueLeagues(on: Db): SelectQueryBuilder<Tables, "leagues", object> {
     return on
@@ -50,11 +53,11 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
       await db.transaction().execute(async (trx) => {
         const due = await dueLeagues(trx)
           .selectAll()
-          .limit(BATCH_LEAGUES)
+          .limit(Math.ceil(playerBudget / TIERS.free.playerCap))
           .forNoKeyUpdate()
           .skipLocked()
           .execute();
-        batch = withinPlayerBudget(due);
+        batch = withinBudget(due, playerBudget);
         await settle({ trx, clock }, batch);
       });
     } catch (error) {
@@ -71,7 +74,10 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
   async function closeBatches(stopping: AbortSignal): Promise<void> {
     while (!stopping.aborted) {
       await heartbeat.keepFresh();
+      const start = performance.now();
       if (!(await closeBatch())) return;
+      const fitting = (playerBudget * BATCH_MS) / (performance.now() - start);
+      playerBudget = Math.min(Math.max(fitting, BATCH_PLAYERS.min), BATCH_PLAYERS.max);
       // A read takes three turns of the event loop, and should wait for one batch, not three.
       for (let turn = 0; turn < 4; turn++) await nextTurn();
     }
@@ -81,6 +87,7 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
     for (const [id, at] of failedAt) if (clock() - at >= RETRY_AFTER_MS) failedAt.delete(id);
     // Nearly every tick ends here, without taking SQLite's write lock.
     if (!(await dueLeagues(db).select("id").limit(1).executeTakeFirst())) return;
+    playerBudget = BATCH_PLAYERS.min;
     const writers = Array.from({ length: parallelWriters(db) }, () => closeBatches(stopping));
     // All end before a failure is passed on, so that stopping waits for them.
     await Promise.allSettled(writers);
@@ -88,9 +95,7 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
   };
 }
 
-function withinPlayerBudget(leagues: LeagueRow[]): LeagueRow[] {
+function withinBudget(leagues: LeagueRow[], budget: number): LeagueRow[] {
   let players = 0;
-  return leagues.filter(
-    (league) => (players += Math.min(league.joinCount, league.playerCap)) <= BATCH_PLAYERS,
-  );
+  return leagues.filter((league) => (players += Math.min(league.joinCount, league.playerCap)) <= budget);
 }
