@@ -64,6 +64,8 @@ export function createCloser(context: Context): (stopping: AbortSignal) => Promi
       if (batch.length === 0) throw error;
       const ids = batch.map((league) => league.id);
       for (const [leagueId, err] of await settleEach(context, ids)) {
+        // Another writer may have met the same league meanwhile.
+        if (failedAt.has(leagueId)) continue;
         log.error({ err, leagueId }, "A league failed to close, and is tried again each minute");
         failedAt.set(leagueId, clock());
       }
