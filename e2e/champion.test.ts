@@ -36,7 +36,7 @@ test("check 8: of two who survive the final day, 82,000 steps beats 80,000, with
   expect(await page.evaluate("document.documentElement.scrollWidth")).toBe(390);
 
   await press(page, "Board and Days");
-  await press(page, "See the podium");
+  await press(page, "Final results");
   await see(page, "You placed 3rd");
 });
 

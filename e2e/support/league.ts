@@ -1,8 +1,8 @@
 import type { Locator, Page } from "playwright-core";
 
-/** Runs the page's clock on to its next poll. */
+/** Runs the page's clock on, past its next poll and the next tick of its countdowns. */
 export function poll(page: Page): Promise<void> {
-  return page.clock.fastForward(10_000);
+  return page.clock.fastForward(30_000);
 }
 
 /** What is on the screen in front: those behind it stay in the page, hidden. */

@@ -35,7 +35,7 @@ export function ChampionCard({ board }: { board: Board }): ReactNode {
           {decidingRule(board)}
         </Text>
         <Button
-          label="See the podium"
+          label="Final results"
           icon="trophy"
           pill
           className="sm:self-start"
