@@ -16,6 +16,8 @@ function operatingOn(engine: string): string[] {
 
 export default defineConfig({
   test: {
+    // Most tests spend their time waiting on a server or a browser.
+    maxWorkers: "100%",
     projects: [
       { test: { name: "core", include: ["packages/core/**/*.test.ts"] } },
       {

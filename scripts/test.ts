@@ -33,18 +33,23 @@ mkdirSync(join(ROOT, "test-results"), { recursive: true });
 await check("ESLint", "eslint", ["--max-warnings=0", "."]);
 await check("Types: core, server and scripts", "tsc", ["-p", "."]);
 await check("Types: app", "tsc", ["-p", APP_DIR]);
-await vitest("Unit tests, and the API on SQLite", ["!*postgres*", "!e2e"]);
+await vitest("Unit tests, and the API on SQLite", ["core", "phone", "*-sqlite"]);
 
-if (process.env.TEST_DATABASE_URL) await vitest("The API on PostgreSQL", ["*postgres*"]);
+if (process.env.TEST_DATABASE_URL) await vitest("The API on PostgreSQL", ["*-postgres"]);
 else
   skip(
     "the PostgreSQL tests",
     "install it (apt install postgresql) and set TEST_DATABASE_URL to a user who may create databases",
   );
 
-await check("The app on iOS and Android (jest-expo)", "jest", ["--json", `--outputFile=${REPORT}`], {
-  cwd: APP_DIR,
-});
+await check(
+  "The app on iOS and Android (jest-expo)",
+  "jest",
+  ["--maxWorkers=100%", "--json", `--outputFile=${REPORT}`],
+  {
+    cwd: APP_DIR,
+  },
+);
 
 if (findChromium()) await vitest("The app in Chromium", ["e2e"]);
 else skip("the Chromium tests", HOW_TO_GET_CHROMIUM);

@@ -1,0 +1,13 @@
+// Runs the seeded simulations at full size. PostgreSQL joins in when TEST_DATABASE_URL is set.
+import { APP_DIR, runTool } from "./lib/tools";
+
+const env = { SOAK: "1" };
+const projects = ["phone", "*-sqlite", ...(process.env.TEST_DATABASE_URL ? ["*-postgres"] : [])].map(
+  (name) => `--project=${name}`,
+);
+
+const results = [
+  await runTool("vitest", ["run", ...projects, "simulation.spec", "crash.test", "badInput"], { env }),
+  await runTool("jest", ["mountain/services/markers"], { cwd: APP_DIR, env }),
+];
+process.exitCode = results.every(Boolean) ? 0 : 1;
