@@ -5,6 +5,7 @@ import sharp from "sharp";
 import { colors } from "../apps/mobile/src/shared/theme/tokens";
 import { startDemo } from "../demo/demo";
 import { launchBrowser, newVisitor, PHONE, type VisitOptions } from "../e2e/support/browser";
+import { see } from "../e2e/support/checks";
 import { ROOT } from "./lib/tools";
 
 const OUT_DIR = join(ROOT, "docs/images");
@@ -20,7 +21,7 @@ async function photograph(path: string, shows: string, options: VisitOptions): P
   const visit = { now: NOW, reducedMotion: "reduce", deviceScaleFactor: SHARPNESS, ...options } as const;
   const page = await newVisitor(browser, server.url, visit);
   await page.goto(path, { waitUntil: "networkidle" });
-  await page.getByText(shows).first().waitFor();
+  await see(page, shows);
   if (await page.getByTestId("mountain").isVisible())
     await page.getByTestId("mountain").evaluate((panel) => panel.scrollIntoView({ block: "nearest" }));
   // Photos load last, and fade in.
@@ -56,7 +57,7 @@ await mkdir(OUT_DIR, { recursive: true });
 await savePhones([
   await photograph("/", leagues.climb.name, { as: player }),
   await photograph(`/league/${leagues.climb.id}/board`, "Cut line", { as: player }),
-  await photograph(`/league/${leagues.climb.id}/days`, "Day 1", { as: player }),
+  await photograph(`/league/${leagues.climb.id}/days`, "survived", { as: player }),
   await photograph(`/league/${leagues.finished.id}/champion`, "Champion", { as: player }),
 ]);
 const tv = await photograph(`/watch/${leagues.climb.code}`, "Cut line", {
