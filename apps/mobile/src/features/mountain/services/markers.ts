@@ -3,7 +3,7 @@ import type { Climb, Party, Standing } from "./climb";
 import { cellsOf, crowdsOf } from "./crowds";
 import { createFloor, type Box } from "./floor";
 import { TRAIL_LENGTH, trailAt } from "./trail";
-import { SUMMIT, type Point, type Size } from "./world";
+import { SUMMIT, WORLD, type Point, type Size } from "./world";
 
 export type Subject =
   | { kind: "party"; party: Party; folded: boolean; caption: string | null }
@@ -26,6 +26,7 @@ export interface Marker extends Size {
 export const CAPTION_HEIGHT = 14;
 export const FLAG_HEIGHT = 78;
 const CAMP_SIGN = { width: 20, height: 14 };
+const BUTTONS = { width: 140, height: 50 };
 const CUT_LINE_GAP = 7;
 /** Up to this many solo players carry their names. */
 const NAMED_PLAYERS = 12;
@@ -70,6 +71,11 @@ function layOutLevel(climb: Climb, frame: Frame, scale: number): Placed[] {
     width: flag * 0.7,
     height: flag,
   });
+  // With the whole mountain in view, nobody could be dragged out from under the buttons.
+  if (scale === frame.minScale) {
+    const corner = { x: SUMMIT.x * scale + frame.width / 2, y: WORLD.bottom * scale };
+    floor.reserve({ x: corner.x - BUTTONS.width / 2, y: corner.y - BUTTONS.height / 2, ...BUTTONS });
+  }
 
   // Nobody is ever nudged across the cut line: above it means safe.
   const cutLine = frame.cutLine === null ? null : frame.cutLine * scale;

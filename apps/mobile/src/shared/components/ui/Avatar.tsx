@@ -1,10 +1,10 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { serverUrl } from "@/shared/config/server";
 import { initialsOf } from "@/shared/format/names";
 import { identityColor } from "@/shared/theme/identityColor";
 import { colors } from "@/shared/theme/tokens";
+import { Photo } from "./Photo";
 import { Text } from "./Text";
 
 interface AvatarProps {
@@ -34,13 +34,7 @@ export function Avatar({ name, photoUrl, size = 44, greyed = false }: AvatarProp
       </Text>
       {photoUrl ? (
         <View className="absolute inset-0">
-          <Image
-            accessibilityLabel=""
-            source={{ uri: serverUrl(photoUrl) }}
-            loading="lazy"
-            recyclingKey={photoUrl}
-            style={StyleSheet.absoluteFill}
-          />
+          <Photo uri={serverUrl(photoUrl)} />
           {greyed && <View className="absolute inset-0 bg-raised/60" />}
         </View>
       ) : null}
