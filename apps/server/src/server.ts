@@ -7,7 +7,7 @@ import type { Context } from "./context";
 import { openDatabase, type Db } from "./db/database";
 import { migrate } from "./db/migrate";
 import { createMailer, type Mailer } from "./features/auth/mailer";
-import { startHeartbeat } from "./features/outage/heartbeat";
+import { createHeartbeat } from "./features/outage/heartbeat";
 import { blaming } from "./lib/operatorError";
 import type { Clock } from "./lib/time";
 import { createLog } from "./log";
@@ -43,7 +43,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   const release = async (): Promise<void> => (options.db ? undefined : db.destroy());
   try {
     await migrate(db);
-    const heartbeat = await startHeartbeat(db, clock, log);
+    const heartbeat = createHeartbeat(db, clock, log);
     const mailer = options.mailer ?? createMailer(config);
     const context: Context = { config, db, clock, log, mailer, heartbeat };
     const app = await buildApp(context, webDir);
@@ -51,6 +51,11 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     const url = await app
       .listen({ port: config.port, host: config.host })
       .catch(blaming(`Can't listen on HOST ${config.host}, PORT ${config.port}`));
+    // Only once it listens: a server that fails to start, again and again, is down all that time.
+    await heartbeat.keepFresh().catch(async (error: unknown) => {
+      await app.close();
+      throw error;
+    });
     const chores = startChores(context, tickMs);
     return {
       url,

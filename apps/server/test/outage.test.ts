@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { pino } from "pino";
 import { expect, test } from "vitest";
+import { startServer } from "../src/server";
 import { ok } from "./harness";
 import { boardOf, historyOf, signInAll, startedWith, walk } from "./leagues";
 import { refusal, serverForTest } from "./support";
@@ -45,6 +46,17 @@ test("down from 11:58 to 12:03, the day closes at once on what came before noon"
   await walk(ben, "2027-02-01", 5000);
   expect(await day()).toMatchObject({ closesAt: on2nd("12:00"), held: false, closed: true });
   expect(await bensResult()).toBe("pass");
+});
+
+test("starts that fail every few minutes are no sign of life", async () => {
+  const { server, day } = await morningOfTheClose("11:30");
+  const portInUse = { ...server.context.config, port: Number(new URL(server.url).port) };
+  for (const time of ["11:39", "11:48", "11:57", "12:06"]) {
+    const clock = () => Date.parse(on2nd(time));
+    await expect(startServer(portInUse, { db: server.db, clock })).rejects.toThrow("Can't listen");
+  }
+  await server.restart(on2nd("12:10"));
+  expect(await day()).toMatchObject({ closesAt: on2nd("14:10"), closed: false });
 });
 
 test("an outage that ends shortly before noon holds the close too, and one of days holds them all", async () => {

@@ -16,9 +16,9 @@ export interface Heartbeat {
 
 /**
  * Only a start, or a success after a failure, looks for an outage. A clock that jumps under a
- * healthy process is none.
+ * healthy process is none. Nothing is written before the first `keepFresh`.
  */
-export async function startHeartbeat(db: Db, clock: Clock, log: FastifyBaseLogger): Promise<Heartbeat> {
+export function createHeartbeat(db: Db, clock: Clock, log: FastifyBaseLogger): Heartbeat {
   let recovering = true;
   let beatAt = 0;
   let writing: Promise<void> | undefined;
@@ -40,7 +40,6 @@ export async function startHeartbeat(db: Db, clock: Clock, log: FastifyBaseLogge
     await (writing ??= beat().finally(() => (writing = undefined)));
   }
 
-  await beat();
   // If the last beat fails, the one before it stands.
   return { keepFresh, stop: () => keepFresh().catch(() => undefined) };
 }
