@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { sql } from "kysely";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
+import { backUpEmbedded } from "../src/backups/files";
 import { ok, type TestServer } from "./harness";
 import {
   boardOf,
@@ -135,6 +139,23 @@ test("nothing of the person is left in any table or any answer", async () => {
   const reborn = await server.signIn("Zephyrine Quill");
   expect(reborn.user.id).not.toBe(zed.user.id);
   expect((await ok(reborn.get("/leagues"))).leagues).toEqual([]);
+});
+
+test("a later backup of the embedded database holds no byte of their name or photo", async () => {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), "step-league-"));
+  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+  const server = await serverForTest({ env: { DATA_DIR } });
+  const [zed, ben] = await signInAll(server, "Zephyrine", "Benedikt");
+  await startedWith([zed, ben]);
+  // Long enough for pages of its own.
+  const image = Buffer.from("Zephyrine".repeat(2000));
+  await server.db.insertInto("photos").values({ id: randomUUID(), userId: zed.user.id, image }).execute();
+  await ok(zed.delete("/me"));
+
+  const backup = join(DATA_DIR, "later.db");
+  await backUpEmbedded(DATA_DIR, backup);
+  const names = (await readFile(backup, "latin1")).toLowerCase().match(/zephyrine|benedikt/g);
+  expect(new Set(names)).toEqual(new Set(["benedikt"]));
 });
 
 test("a league whose host is deleted plays to its end; steps already sent count, and passes don't", async () => {

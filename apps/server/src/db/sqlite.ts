@@ -44,6 +44,8 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
+  // Otherwise a deleted account stays readable in the file's free space, and so in every later backup.
+  connection.pragma("secure_delete = ON");
   // In pages of 4 KB. With the default, every batch of closes would be followed by a checkpoint.
   connection.pragma("wal_autocheckpoint = 4000");
 
