@@ -55,9 +55,16 @@ function acceptJsonOrNothing(app: App): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
     if (body === "") done(null);
-    else void parseJson(request, body, done);
+    else if (request.method !== "POST") void parseJson(request, body, done);
+    else void parseJson(request, body, (error, value) => done(error, withoutNulls(value)));
   });
   app.addContentTypeParser<string>("*", { parseAs: "string" }, (_request, body, done) => {
     done(body === "" ? null : invalidInput("Content-Type", "Content-Type must be application/json."));
   });
+}
+
+/** Many clients write an unset field as null. Only in a POST: in a PATCH it would ask to clear the field. */
+function withoutNulls(body: unknown): unknown {
+  if (typeof body !== "object" || body === null || Array.isArray(body)) return body;
+  return Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null));
 }

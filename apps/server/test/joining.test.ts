@@ -56,6 +56,20 @@ test("bad settings are refused by field, and create nothing", async () => {
   expect((await ok(ana.get("/leagues"))).leagues).toEqual([]);
 });
 
+test("an optional field sent as null is unset, and a required one is still asked for", async () => {
+  const [ana, ben] = await signInAll(await serverForTest(), "Ana", "Ben");
+  const unset = { startGoal: null, playerCap: null, passesPerPlayer: null, hostPlays: null, unitName: null };
+  const league = await create(ana, { mode: "duo", ...unset });
+  expect(league).toMatchObject({ startGoal: 5000, playerCap: 20, passesPerPlayer: 1 });
+  await ok(ben.post("/leagues/join", { code: league.code, unitId: null, unitName: "Owls" }));
+  expect((await boardOf(ana, league)).units.map((unit) => unit.name)).toEqual(["Duo 1", "Owls"]);
+  const receipt = { store: "local", sku: "league_pro", transactionId: "1", leagueId: null };
+  expect((await ok(ben.post("/purchases", receipt))).leagueProCredits).toBe(1);
+  expect(await ana.post("/leagues", { ...SPRINT, name: null })).toMatchObject(
+    refusal(400, "INVALID_INPUT", { field: "name" }),
+  );
+});
+
 test("a retried create makes one league and spends one credit", async () => {
   const ana = await (await serverForTest()).signIn("Ana");
   await buy(ana, "league_pro");
