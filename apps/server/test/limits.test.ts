@@ -55,6 +55,16 @@ test("wrong codes on the live route and on Join share a limit, which never locks
   await ok(server.guest.get(`/live/${code}`, { "x-forwarded-for": "127.0.1.2" }));
 });
 
+test.each(["127.0.1.2", "[::1]"])(
+  "a proxy that adds a port to %s gives it no new allowance",
+  async (host) => {
+    const { guest } = await limitedServer();
+    let port = 40_000;
+    const guess = () => guest.get("/live/ZZZZZZ", { "x-forwarded-for": `${host}:${port++}` });
+    expect(await statusesOf(61, guess)).toEqual({ 404: 60, 429: 1 });
+  },
+);
+
 test("one guessing account is stopped before it uses up its office's allowance", async () => {
   const server = await limitedServer();
   const [ana, ben, guesser] = await signInAll(server, "Ana", "Ben", "Guesser");

@@ -16,7 +16,8 @@ export type Limit = (request: FastifyRequest, options?: { increment: boolean }) 
 
 /** An IPv6 network counts as one address, since its owner can use any address in it. */
 export function addressOf(request: FastifyRequest): string {
-  return normalizeIP(request.ip ?? "");
+  // Some proxies forward the client's port too, which would make each connection a new address.
+  return normalizeIP((request.ip ?? "").replace(/^([\d.]+):\d+$|^\[(.*)\].*/, "$1$2"));
 }
 
 /** Each process counts for itself. */
