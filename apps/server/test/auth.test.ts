@@ -30,7 +30,8 @@ const otherThan = (code: string) => String((Number(code) + 1) % 1_000_000).padSt
 test("a code arrives over SMTP, in the subject, and signs in however the address is typed", async () => {
   const mails: { to: string; message: string }[] = [];
   const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS", "AUTH"],
+    // It offers STARTTLS with a self-signed certificate, as a machine's own relay does.
+    disabledCommands: ["AUTH"],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
       done(
@@ -50,7 +51,7 @@ test("a code arrives over SMTP, in the subject, and signs in however the address
   expect(mails).toMatchObject([{ to: email, message: expect.stringContaining("From: league@example.com") }]);
   const [, first, last] = /^Subject: (\d{3})(\d{3}) /m.exec(mails[0]!.message)!;
   const session = await ok(
-    server.guest.post("/auth/verify", { email: "ANA@example.com", code: `${first} ${last}` }),
+    server.guest.post("/auth/verify", { email: "ANA@example.com", code: `\u200E${first} ${last}` }),
   );
   expect(session.user).toMatchObject({ email, displayName: "" });
   expect(await ok(createClient(server.url, session.token).get("/me"))).toEqual(session.user);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { bareCode } from "../league/joinCode";
 import { emailField, textField, zoneField } from "./fields";
 
 export const userSchema = z.object({
@@ -26,7 +27,7 @@ export const verifyCodeSchema = z.object({
   email: emailField,
   code: z
     .string({ error: CODE_MESSAGE })
-    .overwrite((code) => code.replace(/[\s-]/g, ""))
+    .overwrite(bareCode)
     .regex(/^\d{6}$/, CODE_MESSAGE),
 });
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });

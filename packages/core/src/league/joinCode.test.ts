@@ -7,6 +7,8 @@ test.each([
   "abc def",
   "Abc-Def",
   "abc–def",
+  "\u202AABCDEF\u202C",
+  "ａｂｃｄｅｆ",
   "https://steps.example/join/ABCDEF",
   "https://steps.example/watch/abcdef/days?x=1",
   "stepleague://join/ABCDEF",

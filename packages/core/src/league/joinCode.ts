@@ -3,10 +3,15 @@ const LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ";
 const LENGTH = 6;
 const NEVER_ISSUED = "ZZZZZZ";
 
+/** Drops what keyboards and copying add to a code: spaces, dashes, invisible marks and full-width forms. */
+export function bareCode(input: string): string {
+  return input.normalize("NFKC").replace(/[\s\p{Cf}\u2010-\u2015-]/gu, "");
+}
+
 /** Reads a code as people type or paste it: any case, spaces, dashes, or a whole link. */
 export function parseJoinCode(input: string): string {
   const fromLink = /(?:^|\/)(?:join|watch|live)\/([a-z-]{6,})/i.exec(input)?.[1];
-  return (fromLink ?? input).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+  return bareCode(fromLink ?? input).toUpperCase();
 }
 
 export function isJoinCode(code: string): boolean {

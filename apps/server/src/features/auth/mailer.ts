@@ -6,6 +6,7 @@ export interface Mailer {
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
+const THIS_MACHINE = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 /** Sends over SMTP, or with none set prints in the terminal, where only the operator can read it. */
 export function createMailer({ smtpUrl, mailFrom }: Pick<Config, "smtpUrl" | "mailFrom">): Mailer {
@@ -32,6 +33,8 @@ async function connect(url: string): Promise<Transporter> {
   const { createTransport } = await import("nodemailer");
   return createTransport({
     url,
+    // A relay on this machine usually offers a self-signed certificate, and no network lies between.
+    ...(THIS_MACHINE.test(new URL(url).hostname) && { tls: { rejectUnauthorized: false } }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -36,8 +36,9 @@ export async function sendCode(context: Context, email: string, ip: string): Pro
     await db.deleteFrom("signInCodes").where("id", "=", id).execute();
     await db.deleteFrom("signInEvents").where("id", "=", id).execute();
     // The mail server's own words may quote the address, so only its codes are logged.
-    const { code: reason, responseCode, command } = error as Record<string, unknown>;
-    log.error({ reason, responseCode }, "A sign-in mail could not be sent");
+    const { code: reason, responseCode, command, message } = error as Record<string, unknown>;
+    const connection = reason === "ESOCKET" ? message : undefined;
+    log.error({ reason, responseCode, connection }, "A sign-in mail could not be sent");
     throw command === "RCPT TO" && [501, 550, 553].includes(Number(responseCode))
       ? new Refusal("INVALID_INPUT", "E-mail can't be delivered to that address.", { field: "email" })
       : new Refusal("UNAVAILABLE", "We can't send e-mail just now. Try again in a few minutes.");
