@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|nativewind|uqr";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|nativewind|uqr";
 
 function project(platform) {
   return {

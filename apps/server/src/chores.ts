@@ -1,9 +1,9 @@
+import { DAY_MS, HOUR_MS } from "@step-league/core";
 import type { Context } from "./context";
 import { forgetIdleSessions } from "./features/auth/sessions";
 import { forgetOldSignIns } from "./features/auth/signIn.service";
 import { createCloser } from "./features/closing/closer";
 import { batched } from "./lib/batched";
-import { DAY_MS, HOUR_MS } from "./lib/time";
 
 const RETRIES_KEPT_MS = 7 * DAY_MS;
 

@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
+import { DAY_MS, MINUTE_MS } from "@step-league/core";
 import { pino } from "pino";
 import { SMTPServer } from "smtp-server";
 import { expect, onTestFinished, test } from "vitest";
-import { DAY_MS, MINUTE_MS } from "../src/lib/time";
 import { createClient } from "./client";
 import { ok, type TestServerOptions } from "./harness";
 import { refusal, serverForTest } from "./support";

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from "@step-league/core";
 import { sql } from "kysely";
 import { pino } from "pino";
 import { expect, test } from "vitest";
 import { engineOf, type Db } from "../src/db/database";
-import { MINUTE_MS } from "../src/lib/time";
 import { ok } from "./harness";
 import {
   boardOf,

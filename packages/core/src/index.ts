@@ -32,3 +32,4 @@ export * from "./steps/dayWindows";
 export * from "./steps/phoneClock";
 export * from "./steps/warnings";
 export * from "./store/products";
+export * from "./time";

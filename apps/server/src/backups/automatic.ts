@@ -1,10 +1,10 @@
 import { stat, statfs } from "node:fs/promises";
-import { daysBetween } from "@step-league/core";
+import { daysBetween, HOUR_MS } from "@step-league/core";
 import type { FastifyBaseLogger } from "fastify";
 import { sqliteFile, type Db } from "../db/database";
 import { schemaState } from "../db/migrate";
 import { blaming } from "../lib/operatorError";
-import { HOUR_MS, iso, type Clock } from "../lib/time";
+import { iso, type Clock } from "../lib/time";
 import { backUpEmbedded, listBackups, newBackupPath, removeSqlite } from "./files";
 
 const DAILY_KEPT = 7;

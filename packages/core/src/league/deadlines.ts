@@ -1,4 +1,5 @@
 import type { League } from "../api/league";
+import { HOUR_MS } from "../time";
 import { addDays, dateIn, daysBetween, latestDateOnEarth, wallClock } from "./zone";
 
 export type LeagueDates = Pick<League, "startDate" | "timezone" | "durationDays">;
@@ -16,7 +17,7 @@ const MAX_UPLOAD_AGE_DAYS = 90;
 
 /** A longer silence between heartbeats is an outage. */
 export const OUTAGE_AFTER_MS = 10 * 60_000;
-const GRACE_AFTER_OUTAGE_MS = 2 * 3_600_000;
+const GRACE_AFTER_OUTAGE_MS = 2 * HOUR_MS;
 
 export function dateOfDay(league: Pick<League, "startDate">, dayIndex: number): string {
   return addDays(league.startDate, dayIndex - 1);

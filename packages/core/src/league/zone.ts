@@ -1,7 +1,6 @@
 import { DateTime, IANAZone } from "luxon";
+import { DAY_MS, HOUR_MS } from "../time";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 /** Kiritimati, at UTC+14, is the first to see each date. */
 const EARLIEST_OFFSET_MS = 14 * HOUR_MS;
 

@@ -1,4 +1,5 @@
 import { phoneHour } from "../steps/phoneClock";
+import { MINUTE_MS } from "../time";
 
 export interface Span {
   start: number;
@@ -28,7 +29,6 @@ export const WALK_RULES = {
   reminderMinutes: 10,
 } as const;
 
-const MINUTE_MS = 60_000;
 const GRID_MS = WALK_RULES.gridMinutes * MINUTE_MS;
 const REST_MS = WALK_RULES.restMinutes * MINUTE_MS;
 

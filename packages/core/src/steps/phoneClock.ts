@@ -1,8 +1,7 @@
 import { DateTime } from "luxon";
+import { HOUR_MS } from "../time";
 
 // These run on phones. Hermes rejects some valid zone names; the engine's own zone then stands in.
-
-const HOUR_MS = 3_600_000;
 
 function onPhone(zone: string, instant: number): DateTime {
   const time = DateTime.fromMillis(instant, { zone });

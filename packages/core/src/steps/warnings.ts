@@ -2,6 +2,7 @@ import type { Verdict } from "../api/board";
 import type { MyDay, MyLeague } from "../api/home";
 import { goalOn, stepsShort } from "../league/goals";
 import { addDays } from "../league/zone";
+import { HOUR_MS } from "../time";
 import { phoneHour } from "./phoneClock";
 
 /** One league's day that could still go wrong. */
@@ -33,7 +34,6 @@ export interface WarningInput {
   onPhone(date: string): { walked: number; delivered: number; complete: boolean };
 }
 
-const HOUR_MS = 3_600_000;
 const EVENING_HOUR = 19;
 const LAST_WAKING_HOUR = 21;
 const FIRST_WAKING_HOUR = 8;

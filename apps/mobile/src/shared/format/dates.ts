@@ -1,11 +1,10 @@
-import { dateIn, isKnownZone, wallClock } from "@step-league/core";
+import { dateIn, isKnownZone, MINUTE_MS, wallClock } from "@step-league/core";
 import { deviceZone } from "@/shared/platform/deviceZone";
 import { plural } from "./numbers";
 
 /** ISO 8601 or epoch milliseconds. */
 type Instant = string | number;
 
-const MINUTE_MS = 60_000;
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from "@step-league/core";
 import type { App, Context } from "../../context";
 import { createLimit } from "../../http/limits";
 import { signInRequired } from "../../http/refusal";
-import { MINUTE_MS } from "../../lib/time";
 import { createSessionLookup, type SignedInUser } from "./sessions";
 
 declare module "fastify" {

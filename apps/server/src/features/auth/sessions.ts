@@ -1,10 +1,10 @@
 import { hash, randomBytes } from "node:crypto";
+import { DAY_MS, HOUR_MS } from "@step-league/core";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
 import type { Db } from "../../db/database";
 import { batched } from "../../lib/batched";
 import { keyBy } from "../../lib/collections";
-import { DAY_MS, HOUR_MS } from "../../lib/time";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 /** A session's last use is written no more often than this, so that reads stay reads. */

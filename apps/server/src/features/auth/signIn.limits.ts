@@ -1,6 +1,6 @@
+import { DAY_MS, MINUTE_MS } from "@step-league/core";
 import type { Trx } from "../../db/database";
 import { rateLimited } from "../../http/refusal";
-import { DAY_MS, MINUTE_MS } from "../../lib/time";
 
 // These are counted in the database, under the address's lock, so they hold across processes.
 

@@ -1,9 +1,8 @@
 import { createHmac, randomInt, randomUUID } from "node:crypto";
-import type { Session } from "@step-league/core";
+import { DAY_MS, MINUTE_MS, type Session } from "@step-league/core";
 import type { Context } from "../../context";
 import { lockName, type Db, type Trx } from "../../db/database";
 import { rateLimited, Refusal } from "../../http/refusal";
-import { DAY_MS, MINUTE_MS } from "../../lib/time";
 import { findOrCreateUser, userView } from "../profile/profile.service";
 import { openSession } from "./sessions";
 import { refuseIfPastLimit, type Attempt } from "./signIn.limits";

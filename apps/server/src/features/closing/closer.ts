@@ -1,11 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { TIERS } from "@step-league/core";
+import { MINUTE_MS, TIERS } from "@step-league/core";
 import type { SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
 import { parallelWriters, type Db } from "../../db/database";
 import type { LeagueRow, Tables } from "../../db/tables";
-import { MINUTE_MS } from "../../lib/time";
 import { lockLeagues, settle } from "./settle";
 
 // A batch holds the event loop on SQLite and its leagues' locks on PostgreSQL, so it is sized

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from "@step-league/core";
 import { z } from "zod";
 import type { App, Context } from "../../context";
 import { PUBLIC } from "../../http/schemas";
-import { MINUTE_MS } from "../../lib/time";
 
 /** Time enough for the noon rush. */
 const OVERDUE_AFTER_MS = 5 * MINUTE_MS;

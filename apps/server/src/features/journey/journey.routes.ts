@@ -2,6 +2,7 @@ import {
   currentJourneySchema,
   journeyParamsSchema,
   journeySchema,
+  MINUTE_MS,
   newJourneySchema,
   routePreviewSchema,
   routeRequestSchema,
@@ -9,7 +10,6 @@ import {
 import type { App, Context } from "../../context";
 import { actOnce } from "../../http/act";
 import { createLimit } from "../../http/limits";
-import { MINUTE_MS } from "../../lib/time";
 import { loadAtlas } from "./atlas/atlas";
 import { abandonJourney, currentJourney, startJourney, takeSupplyDrop } from "./journey.service";
 import { planRoute } from "./planRoute";

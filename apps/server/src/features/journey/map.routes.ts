@@ -1,5 +1,6 @@
 import {
   mapSheetSchema,
+  MINUTE_MS,
   pickedPlaceSchema,
   placeListSchema,
   placePickSchema,
@@ -10,7 +11,6 @@ import { LRUCache } from "lru-cache";
 import type { App, Context } from "../../context";
 import { sendAnswer, toAnswer, type Answer } from "../../http/answer";
 import { createLimit } from "../../http/limits";
-import { MINUTE_MS } from "../../lib/time";
 import { loadAtlas } from "./atlas/atlas";
 import { pickPlace } from "./findPlace";
 import { drawSheet } from "./mapSheets";

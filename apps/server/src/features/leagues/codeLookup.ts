@@ -1,9 +1,8 @@
-import { isJoinCode, parseJoinCode } from "@step-league/core";
+import { isJoinCode, MINUTE_MS, parseJoinCode } from "@step-league/core";
 import type { FastifyRequest } from "fastify";
 import type { App, Context } from "../../context";
 import { createLimit } from "../../http/limits";
 import { Refusal } from "../../http/refusal";
-import { MINUTE_MS } from "../../lib/time";
 import { isInsider } from "./access";
 import type { LeagueHead } from "./reader";
 

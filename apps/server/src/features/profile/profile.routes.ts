@@ -1,11 +1,10 @@
-import { idField, photoUploadSchema, profileChangeSchema, userSchema } from "@step-league/core";
+import { HOUR_MS, idField, photoUploadSchema, profileChangeSchema, userSchema } from "@step-league/core";
 import { z } from "zod";
 import type { App, Context } from "../../context";
 import { act } from "../../http/act";
 import { createLimit } from "../../http/limits";
 import { notFound } from "../../http/refusal";
 import { PUBLIC } from "../../http/schemas";
-import { HOUR_MS } from "../../lib/time";
 import { MAX_PHOTO_BYTES, preparePhoto } from "./photo";
 import { changeProfile, readProfile, replacePhoto } from "./profile.service";
 

@@ -2,6 +2,7 @@ import {
   CUSTOM_RANGE,
   dayResultsSchema,
   idField,
+  MINUTE_MS,
   playerHistorySchema,
   recapSchema,
   typedNumber,
@@ -12,7 +13,6 @@ import type { App, Context } from "../../context";
 import { sendAnswer, toAnswer } from "../../http/answer";
 import { createLimit } from "../../http/limits";
 import { PUBLIC } from "../../http/schemas";
-import { MINUTE_MS } from "../../lib/time";
 import { requireHost } from "../leagues/access";
 import { codeParams, leagueParams, readAsInsider, readByCode, type Reading } from "../leagues/reading";
 import { exportLeague } from "./export";

@@ -1,8 +1,7 @@
-import { acceptedStoresSchema, entitlementsSchema, receiptSchema } from "@step-league/core";
+import { acceptedStoresSchema, entitlementsSchema, MINUTE_MS, receiptSchema } from "@step-league/core";
 import type { App, Context } from "../../context";
 import { actOnce } from "../../http/act";
 import { createLimit } from "../../http/limits";
-import { MINUTE_MS } from "../../lib/time";
 import { leagueParams } from "../leagues/reading";
 import { redeem, revokeReplaced, upgradeWithCredit } from "./purchases.service";
 import { acceptedStores, createReceiptCheck } from "./receipts/receipts";

@@ -1,11 +1,11 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { DAY_MS } from "@step-league/core";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 import { backUpDaily } from "../../../src/backups/automatic";
 import { openSqlite, sqliteFile, type Db } from "../../../src/db/database";
 import { migrate, schemaState } from "../../../src/db/migrate";
-import { DAY_MS } from "../../../src/lib/time";
 import { createClient, ok } from "../../client";
 import { playedSite } from "../support/played";
 import { allRows } from "../support/rows";

@@ -1,12 +1,10 @@
-import { spanOf, WALK_RULES, type Span } from "@step-league/core";
+import { MINUTE_MS, spanOf, WALK_RULES, type Span } from "@step-league/core";
 import { useState, type ReactElement } from "react";
 import { Sheet } from "@/shared/components/layout/Sheet";
 import { SheetActions } from "@/shared/components/layout/SheetActions";
 import { Stepper } from "@/shared/components/ui/Stepper";
 import { formatTime } from "@/shared/format/dates";
 import type { PlannedWalk } from "../services/walks";
-
-const MINUTE_MS = 60_000;
 
 interface MoveSheetProps {
   walk: PlannedWalk;

@@ -1,10 +1,10 @@
-import { overlaps, type Span } from "@step-league/core";
+import { HOUR_MS, overlaps, type Span } from "@step-league/core";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/shared/components/ui/Text";
 import { formatTime } from "@/shared/format/dates";
 import type { CalendarEvent } from "../types/calendar";
-import { HOUR_MS, POINTS_PER_MS } from "./timeScale";
+import { POINTS_PER_MS } from "./timeScale";
 
 interface TimelineProps {
   hours: Span;

@@ -1,6 +1,4 @@
-import type { Span } from "@step-league/core";
-
-export const HOUR_MS = 3_600_000;
+import { HOUR_MS, type Span } from "@step-league/core";
 
 /** At this scale the shortest walk and its rest are 44 points, so touch targets never overlap. */
 export const POINTS_PER_MS = 1.1 / 60_000;

@@ -1,10 +1,10 @@
-import { overlaps } from "@step-league/core";
+import { DAY_MS, overlaps } from "@step-league/core";
 import * as Native from "expo-calendar";
 import { Platform } from "react-native";
 import type { Calendar, EventDetails } from "../types/calendar";
 
 /** Android returns only events that lie wholly inside the range, so a long one needs a wide range. */
-const MARGIN_MS = 14 * 24 * 3_600_000;
+const MARGIN_MS = 14 * DAY_MS;
 
 export const calendar: Calendar = {
   async access() {

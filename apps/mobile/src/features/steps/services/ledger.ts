@@ -1,4 +1,4 @@
-import { addDays, dayWindows, phoneDate, stepSourceSchema, uploadableDates } from "@step-league/core";
+import { addDays, DAY_MS, dayWindows, phoneDate, stepSourceSchema, uploadableDates } from "@step-league/core";
 import { z } from "zod";
 
 const ledgerDaySchema = z.object({
@@ -28,7 +28,7 @@ export type Ledger = z.infer<typeof ledgerSchema>;
  * league and the player. So a sync needs no list of leagues to know which dates may be open.
  */
 const OPEN_FOR_DAYS = 2;
-const OPEN_FOR_MS = OPEN_FOR_DAYS * 86_400_000;
+const OPEN_FOR_MS = OPEN_FOR_DAYS * DAY_MS;
 
 /** The ledger's days, reaching from the earliest of `dates` to the present. */
 export function daysUpTo(

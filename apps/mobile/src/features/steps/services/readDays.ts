@@ -1,11 +1,11 @@
-import { dailySteps, largestContributor, recordsWithin, sumOfSteps } from "@step-league/core";
+import { dailySteps, DAY_MS, largestContributor, recordsWithin, sumOfSteps } from "@step-league/core";
 import type { HealthStore } from "../types/health";
 import type { SyncReport } from "../types/report";
 import { unsentSteps, type LedgerDay } from "./ledger";
 
 /** An unchanged count is sent again this often: it shows the phone is alive, and mends a restored backup. */
 const RESEND_AFTER_MS = 10 * 60_000;
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Reads each day into the ledger and queues what the server lacks. A failed read leaves its day as it was. */
 export async function readDays(

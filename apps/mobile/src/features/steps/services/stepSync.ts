@@ -1,4 +1,4 @@
-import { planWarnings, type MyLeague, type StepUpload, type Warning } from "@step-league/core";
+import { HOUR_MS, planWarnings, type MyLeague, type StepUpload, type Warning } from "@step-league/core";
 import type { Notifier } from "@/shared/notifications";
 import { createSchedule } from "@/shared/notifications/schedule";
 import { loadValue, saveValue, type KeyValueStorage } from "@/shared/platform/savedValue";
@@ -51,7 +51,7 @@ const MAX_BACKOFF_MS = 5 * 60_000;
 /** Over a week's worth. With six walk reminders it stays far below the 64 that iOS keeps. */
 const MAX_WARNINGS = 24;
 /** Android may fire an inexact alarm this late. */
-const LATEST_ALARM_MS = 3_600_000;
+const LATEST_ALARM_MS = HOUR_MS;
 
 const ledgerKey = (userId: string): string => `steps:${userId}`;
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@step-league/core";
 import { useQuery } from "@tanstack/react-query";
 import { useSession } from "@/state/session.store";
 import { findBilling } from "../services/findBilling";
@@ -5,7 +6,7 @@ import { deliverAll } from "../services/purchases";
 
 export const deliveryKey = ["receipt-delivery"];
 
-const RECHECK_MS = 3_600_000;
+const RECHECK_MS = HOUR_MS;
 const RETRY_MS = 30_000;
 
 /** On opening, sends renewals and purchases whose reply was lost, and keeps trying while any is waiting. */

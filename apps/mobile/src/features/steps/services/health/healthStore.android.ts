@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { StepSource } from "@step-league/core";
+import { DAY_MS, type StepSource } from "@step-league/core";
 import { AppState, Linking } from "react-native";
 import {
   aggregateRecord,
@@ -17,7 +17,6 @@ import {
 import type { HealthRecord, HealthStore } from "../../types/health";
 import { productName } from "./productName";
 
-const DAY_MS = 86_400_000;
 const INSTALL_URL = "https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata";
 /** Health Connect doesn't say whether a missing permission was ever asked for. */
 const ASKED_KEY = "health-connect-asked";
