@@ -21,6 +21,7 @@ test("every row survives copy-to, a backup of PostgreSQL, and restoring that to 
     dayIndex: index % 7,
     unitId: `${index % 2 ? "Unit" : "unit "}${index}`,
     steps: index,
+    totalSteps: index,
     result: "met" as const,
     payerId: null,
   }));
