@@ -7,7 +7,7 @@ import { batched } from "./lib/batched";
 
 const RETRIES_KEPT_MS = 7 * DAY_MS;
 
-export interface Chores {
+interface Chores {
   tick(): Promise<void>;
   stop(): Promise<void>;
 }

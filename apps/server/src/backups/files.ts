@@ -5,7 +5,7 @@ import { iso } from "../lib/time";
 
 // A backup is one SQLite file, whichever engine it came from.
 
-export type BackupKind = "daily" | "manual" | "before-upgrade" | "before-restore";
+type BackupKind = "daily" | "manual" | "before-upgrade" | "before-restore";
 
 const NAME = /^(?<kind>[a-z-]+)-(?<date>\d{4}-\d\d-\d\d)T\d{9}Z\.db$/;
 

@@ -6,7 +6,7 @@ import { migrate } from "./migrate";
 type Row = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Row>>;
 
-export interface TableShape {
+interface TableShape {
   name: string;
   key: string[];
 }
@@ -69,7 +69,7 @@ export async function copyRows(
   );
 }
 
-export async function* pagesOf(db: AnyDb, { name, key }: TableShape): AsyncGenerator<Row[]> {
+async function* pagesOf(db: AnyDb, { name, key }: TableShape): AsyncGenerator<Row[]> {
   const columns = sql.join(key.map((column) => sql.id(column)));
   const firstPage = db.selectFrom(name).selectAll().orderBy(columns).limit(PAGE_ROWS);
   let rows = await firstPage.execute();

@@ -3,7 +3,7 @@ import type { FastifyRequest } from "fastify";
 import type { App, Context } from "../context";
 import { rateLimited } from "./refusal";
 
-export interface LimitRule {
+interface LimitRule {
   max: number;
   windowMs: number;
   per: "account" | "address";
@@ -12,7 +12,7 @@ export interface LimitRule {
 }
 
 /** Counts a request, or with `increment: false` only looks, and refuses one that is past the limit. */
-export type Limit = (request: FastifyRequest, options?: { increment: boolean }) => Promise<void>;
+type Limit = (request: FastifyRequest, options?: { increment: boolean }) => Promise<void>;
 
 /** An IPv6 network counts as one address, since its owner can use any address in it. */
 export function addressOf(request: FastifyRequest): string {

@@ -1,10 +1,6 @@
 import { LRUCache } from "lru-cache";
 
-export type VersionedCache<Value> = (
-  key: string,
-  version: string,
-  build: () => Promise<Value>,
-) => Promise<Value>;
+type VersionedCache<Value> = (key: string, version: string, build: () => Promise<Value>) => Promise<Value>;
 
 /**
  * Keeps one value for each key, and builds it again when asked for another version. Callers who

@@ -80,4 +80,3 @@ export type Board = z.infer<typeof boardSchema>;
 
 /** GET /live/:code, which also takes ?day=N. */
 export const liveSchema = z.object({ board: boardSchema, days: z.array(daySchema) });
-export type Live = z.infer<typeof liveSchema>;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dateField, textField, wholeNumber } from "./fields";
 
-export const MAX_DAILY_STEPS = 300_000;
+const MAX_DAILY_STEPS = 300_000;
 
 export const stepSourceSchema = z.enum(["phone", "watch", "other"], {
   error: "Source must be phone, watch or other.",

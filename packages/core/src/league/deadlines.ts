@@ -3,7 +3,7 @@ import { HOUR_MS } from "../time";
 import { addDays, dateIn, daysBetween, latestDateOnEarth, wallClock } from "./zone";
 
 export type LeagueDates = Pick<League, "startDate" | "timezone" | "durationDays">;
-export type LeagueProgress = LeagueDates & Pick<League, "state"> & { closedDays: number };
+type LeagueProgress = LeagueDates & Pick<League, "state"> & { closedDays: number };
 
 /** Closes that fall from `from` up to `until` move to `until`. */
 export interface Hold {
@@ -16,7 +16,7 @@ const MORNING_HOUR = 8;
 const MAX_UPLOAD_AGE_DAYS = 90;
 
 /** A longer silence between heartbeats is an outage. */
-export const OUTAGE_AFTER_MS = 10 * 60_000;
+const OUTAGE_AFTER_MS = 10 * 60_000;
 const GRACE_AFTER_OUTAGE_MS = 2 * HOUR_MS;
 
 export function dateOfDay(league: Pick<League, "startDate">, dayIndex: number): string {

@@ -11,7 +11,7 @@ export interface StepRecord {
   source: StepSource;
 }
 
-export interface DayRecords<R extends StepRecord = StepRecord> {
+interface DayRecords<R extends StepRecord = StepRecord> {
   from: number;
   to: number;
   /** The health store's own de-duplicated sum, typed steps included. */

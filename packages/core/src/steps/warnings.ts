@@ -24,7 +24,7 @@ export interface Warning {
   risks: [Risk, ...Risk[]];
 }
 
-export interface WarningInput {
+interface WarningInput {
   leagues: readonly MyLeague[];
   zone: string;
   /**

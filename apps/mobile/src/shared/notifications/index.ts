@@ -1,2 +1,2 @@
 export { askToNotify, notificationAccess, notifier } from "./notifier";
-export type { NotificationAccess, Notifier } from "./types";
+export type { Notifier } from "./types";

@@ -3,11 +3,11 @@ import { loadValue, saveValue, type KeyValueStorage } from "@/shared/platform/sa
 import { takeTurns } from "@/shared/platform/takeTurns";
 import type { Notifier } from "./types";
 
-export interface Message {
+interface Message {
   at: number;
   body: string;
 }
-export type Scheduled = Message & { id: string };
+type Scheduled = Message & { id: string };
 
 const scheduledSchema = z.array(z.object({ id: z.string(), at: z.number(), body: z.string() }));
 

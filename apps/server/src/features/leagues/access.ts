@@ -6,7 +6,7 @@ import { withId } from "./leagues.queries";
 import { loadRoster, memberFor, type Roster } from "./roster";
 
 /** A league that is locked, with nothing overdue at `now`. */
-export interface LockedLeague extends Roster {
+interface LockedLeague extends Roster {
   now: number;
 }
 

@@ -9,10 +9,6 @@ export function withId(leagueId: string): LeagueFilter {
   return (where) => where("leagues.id", "=", leagueId);
 }
 
-export function hostedBy(userId: string): LeagueFilter {
-  return (where) => where("leagues.hostId", "=", userId);
-}
-
 /** The leagues that show this user, including those that they left. */
 export function playedBy(userId: string): LeagueFilter {
   return (where) =>

@@ -22,7 +22,7 @@ interface UnitDay {
 }
 
 /** What some units did over some days. A day's results, a history and the export are all views of it. */
-export interface SeasonRecord {
+interface SeasonRecord {
   unitDay(unit: RosterUnit, dayIndex: number): UnitDay;
   contribution(member: Member, dayIndex: number, day: UnitDay): Contribution;
   history(unit: RosterUnit, member: Member): HistoryDay[];

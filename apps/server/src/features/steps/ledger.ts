@@ -6,7 +6,7 @@ import type { Member } from "../leagues/roster";
 import type { Snapshot } from "../leagues/snapshot";
 
 /** One member's steps on one day, as they count in the league. */
-export interface Entry {
+interface Entry {
   steps: number;
   source: StepSource | null;
   sourceName: string | null;
@@ -16,7 +16,7 @@ export interface Entry {
   lateSteps: number | null;
 }
 
-export interface Ledger {
+interface Ledger {
   entry(membershipId: string, dayIndex: number): Entry;
   stepsOf: StepsOf;
 }

@@ -3,7 +3,7 @@ import type { PurchaseRow } from "../../db/tables";
 import type { Act } from "../../http/act";
 import { Refusal } from "../../http/refusal";
 
-export type PurchaseKey = Pick<PurchaseRow, "store" | "transactionId">;
+type PurchaseKey = Pick<PurchaseRow, "store" | "transactionId">;
 
 export function findPurchase(
   db: Db,

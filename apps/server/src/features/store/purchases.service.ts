@@ -12,7 +12,7 @@ import type { Sale } from "./receipts/sale";
 import { addToWallet, readEntitlements, readWallet, spendCredit, takeFromWallet, type Goods } from "./wallet";
 
 /** A sale that grants nothing is not thrown as a refusal, because what it takes away must be committed. */
-export type Redeemed = { entitlements: Entitlements } | { worthless: string };
+type Redeemed = { entitlements: Entitlements } | { worthless: string };
 
 /** Brings the account into line with a sale, however often it is sent. */
 export async function redeem(act: Act, sale: Sale, leagueId: string | undefined): Promise<Redeemed> {

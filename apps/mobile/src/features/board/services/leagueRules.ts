@@ -4,7 +4,7 @@ import { formatDate, formatTime } from "@/shared/format/dates";
 import { formatNumber, plural } from "@/shared/format/numbers";
 import { UNIT_NOUN } from "./wording";
 
-export interface LeagueRule {
+interface LeagueRule {
   icon: IconName;
   title: string;
   text: string;

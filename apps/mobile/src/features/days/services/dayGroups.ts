@@ -1,6 +1,6 @@
 import type { Day } from "@step-league/core";
 
-export type DayPhase = "open" | "closed" | "coming";
+type DayPhase = "open" | "closed" | "coming";
 
 export function phaseOf(day: Day, openDays: readonly number[]): DayPhase {
   if (day.closed) return "closed";

@@ -30,7 +30,7 @@ interface Vertex extends Point {
   z: number;
 }
 
-export interface Facets {
+interface Facets {
   /** One path for each tone, darkest first. */
   snow: string[];
   ground: string[];

@@ -3,7 +3,7 @@ import { trailAt } from "./trail";
 import { distance } from "./world";
 
 /** Parties of one standing, too close together for all of them to show. */
-export interface Crowd {
+interface Crowd {
   standing: Standing;
   shown: Party[];
   /** A team shows one face and a count. */

@@ -20,7 +20,7 @@ function overlap(a: Box, b: Box): boolean {
   );
 }
 
-export interface Floor {
+interface Floor {
   isFree(box: Box): boolean;
   reserve(box: Box): void;
   /** Takes the free spot nearest to `wanted` between two altitudes. */

@@ -1,6 +1,6 @@
 import { goalOn, inBoardOrder, sectionOf, type Board, type BoardUnit } from "@step-league/core";
 
-export interface Entry {
+interface Entry {
   /** Of the day's goal: today's, or that of the day it went out. */
   share: number;
   size?: number;

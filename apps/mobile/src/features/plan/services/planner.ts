@@ -7,7 +7,7 @@ import { mirrorInCalendar } from "./walkEvents";
 import { remindOf } from "./walkReminders";
 import { toSlot, walksOf, type PlannedWalk } from "./walks";
 
-export interface Agenda {
+interface Agenda {
   access: CalendarAccess;
   events: CalendarEvent[];
 }

@@ -2,9 +2,9 @@ import { Platform } from "react-native";
 import type { SyncReport } from "../types/report";
 import { healthStore } from "./health/healthStore";
 
-export type AccessState = Exclude<SyncReport["access"], null> | "noSteps";
+type AccessState = Exclude<SyncReport["access"], null> | "noSteps";
 
-export interface AccessHelp {
+interface AccessHelp {
   tone: "info" | "success" | "warning" | "danger";
   title: string;
   message: string;

@@ -20,7 +20,7 @@ import { pauseLeft, sendQueue } from "./uploadQueue";
 import { warningText } from "./warningText";
 
 /** All that syncing needs of the world. */
-export interface Phone {
+interface Phone {
   storage: KeyValueStorage;
   health: Pick<HealthStore, "access" | "read">;
   notifier: Notifier;
@@ -35,7 +35,7 @@ export interface Phone {
 }
 
 /** Calls take turns, so none ever sees another's half-done work. */
-export interface StepSync {
+interface StepSync {
   /** Reads, queues, sends and warns. `since` adds dates from before this phone's first sync. */
   sync(userId: string, since?: string): Promise<SyncReport>;
   /** Brings the warnings in line with the known leagues. */

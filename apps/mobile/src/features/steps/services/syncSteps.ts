@@ -6,7 +6,7 @@ import { useSyncStore } from "@/state/sync.store";
 import type { SyncReport } from "../types/report";
 import { phoneSync } from "./phoneSync";
 
-export type SyncResult = Pick<SyncReport, "access" | "today" | "upToDate">;
+type SyncResult = Pick<SyncReport, "access" | "today" | "upToDate">;
 
 const NOT_SYNCED: SyncResult = { access: null, today: null, upToDate: false };
 

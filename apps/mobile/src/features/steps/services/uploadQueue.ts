@@ -2,7 +2,7 @@ import type { StepUpload } from "@step-league/core";
 import { ApiError, hasCode } from "@/shared/api/ApiError";
 import type { Ledger } from "./ledger";
 
-export type SendOutcome =
+type SendOutcome =
   | "sent"
   /** The server called an entry invalid, and it was dropped. */
   | "refused"

@@ -12,7 +12,7 @@ export interface Order {
 }
 
 /** "credited": the league was cancelled meanwhile. "waiting": paid, and to be confirmed later. */
-export type Outcome = "granted" | "credited" | "waiting" | "cancelled";
+type Outcome = "granted" | "credited" | "waiting" | "cancelled";
 
 /** Only these answers are the last word on a receipt. After any other it is kept and sent again. */
 const FINAL_REFUSALS = ["RECEIPT_REFUSED", "TRANSACTION_USED", "STORE_NOT_ACCEPTED", "INVALID_INPUT"];
