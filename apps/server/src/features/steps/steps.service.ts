@@ -1,6 +1,7 @@
 import { closesAt, dayOfDate, uploadableDates, type StepSample, type StepUpload } from "@step-league/core";
 import type { Context } from "../../context";
 import { isAnyOf } from "../../db/bulk";
+import { engineOf } from "../../db/database";
 import type { Write } from "../../http/act";
 import { invalidInput, signInRequired } from "../../http/refusal";
 import type { LeagueRow, SampleRow } from "../../db/tables";
@@ -21,14 +22,17 @@ const keyOf = ({ userId, date }: Pick<Upload, "userId" | "date">): string => `${
 export function createUploader(
   context: Context,
 ): (userId: string, upload: StepUpload) => Promise<StepSample> {
-  const storeAll = batched(async (uploads: Upload[]) => {
+  async function storeBatch(uploads: Upload[]): Promise<Map<string, SampleRow>> {
     try {
       return await store(context, uploads, settle);
     } catch {
       // A league that cannot close must not stop its players' uploads. The timer logs why it can't.
       return store(context, uploads, shieldOverdueDays);
     }
-  });
+  }
+  // On PostgreSQL a second batch works while the first waits for the disk. SQLite has one writer.
+  const evenUsers = batched(storeBatch);
+  const oddUsers = engineOf(context.db) === "postgres" ? batched(storeBatch) : evenUsers;
 
   return async (userId, upload) => {
     const { oldest, newest } = uploadableDates(context.clock());
@@ -36,6 +40,7 @@ export function createUploader(
     if (upload.date < oldest) throw invalidInput("date", `Date is too old: the oldest allowed is ${oldest}.`);
 
     const own = { ...upload, userId };
+    const storeAll = userId.charCodeAt(0) % 2 === 0 ? evenUsers : oddUsers;
     const sample = (await storeAll(own)).get(keyOf(own));
     if (!sample) throw signInRequired();
     const { date, steps, source, sourceName, syncedAt } = sample;
