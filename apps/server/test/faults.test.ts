@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { pino } from "pino";
 import { expect, test } from "vitest";
 import { engineOf, type Db } from "../src/db/database";
+import { databaseFault } from "../src/db/faults";
 import { ok } from "./harness";
 import {
   boardOf,
@@ -48,6 +49,11 @@ test("a full disk refuses writes with a 503 and keeps serving reads, and writes 
   await makeRoom();
   await create(ana);
   expect((await ok(ana.get("/leagues"))).leagues).toHaveLength(created + 1);
+});
+
+test("the loser of a deadlock is told to try again, and a broken constraint stays our fault", () => {
+  const withCode = (code: string) => Object.assign(new Error("From PostgreSQL"), { code });
+  expect([databaseFault(withCode("40P01")), databaseFault(withCode("23505"))]).toEqual(["down", null]);
 });
 
 test("a league that fails to close blocks no other, is logged and shows in /health, and closes fairly once mended", async () => {
