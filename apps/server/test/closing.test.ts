@@ -261,6 +261,15 @@ test("a leaver's steps so far still count, none after, and their passes go with 
   ]);
 });
 
+test("someone who leaves in the morning keeps the steps of both open days", async () => {
+  const { server, ana, ben, league } = await trio();
+  server.clock.set("2027-02-02T11:00:00Z");
+  await Promise.all([walk(ben, "2027-02-01", 5000), walk(ben, "2027-02-02", 5500)]);
+  await ok(ben.post(`/leagues/${league.id}/leave`));
+  server.clock.set(closeOf(league, 2));
+  expect(unitOf(await boardOf(ana, league), ben)).toMatchObject({ status: "in", totalSteps: 10_500 });
+});
+
 test("leaving after a deadline closes that day first, and a host who leaves still hosts", async () => {
   const { server, ana, league } = await trio();
   server.clock.set(closeOf(league, 1));

@@ -84,6 +84,37 @@ test("a retried create makes one league and spends one credit", async () => {
   expect((await ok(ana.get("/leagues"))).leagues).toHaveLength(1);
 });
 
+test("an Idempotency-Key belongs to one account and one path", async () => {
+  const [ana, ben] = await signInAll(await serverForTest(), "Ana", "Ben");
+  const key = { "idempotency-key": "1" };
+  const [hers, his] = [
+    await ok(ana.post("/leagues", SPRINT, key)),
+    await ok(ben.post("/leagues", SPRINT, key)),
+  ];
+  expect([hers.hostId, his.hostId]).toEqual([ana.user.id, ben.user.id]);
+
+  const [first, second] = [await lobbyOf([ana, ben]), await lobbyOf([ana, ben])];
+  const start = (id: string) => ana.post(`/leagues/${id}/start`, undefined, { "idempotency-key": "2" });
+  await ok(start(first.id));
+  expect(await start(second.id)).toMatchObject(refusal(400, "INVALID_INPUT", { field: "Idempotency-Key" }));
+});
+
+test("a start date is past by the league's own calendar", async () => {
+  const ana = await (await serverForTest({ now: "2027-02-01T11:00:00Z" })).signIn("Ana");
+  expect(await ana.post("/leagues", { ...SPRINT, timezone: "Pacific/Auckland" })).toMatchObject(
+    refusal(400, "INVALID_INPUT", { field: "startDate" }),
+  );
+});
+
+test("an invitation shows a player as the live page does", async () => {
+  const [ana, ben] = await signInAll(await serverForTest(), "Ana", "Ben");
+  const { code } = await create(ana);
+  await ok(ana.patch("/me", { anonymousOnLive: true }));
+  const invite = await ok(ben.get(`/invites/${code}`));
+  expect(invite.units).toMatchObject([{ name: "Player 1" }]);
+  expect(JSON.stringify(invite)).not.toContain(ana.user.id);
+});
+
 test("Join and its preview answer in order: not found, already a member, started, full", async () => {
   const server = await serverForTest();
   const [ana, ben, cy] = await signInAll(server, "Ana", "Ben", "Cy");

@@ -68,6 +68,8 @@ test("a removed member is out until the host allows them back", async () => {
 
   const { removed } = await ok(ana.get(`${path}/lobby`));
   expect(removed).toMatchObject([{ displayName: "Ben" }]);
+  const bensOwn = await create(ben);
+  expect((await ben.delete(`/leagues/${bensOwn.id}/removed/${removed[0].id}`)).status).toBe(404);
   await ok(ana.delete(`${path}/removed/${removed[0].id}`));
   await ok(ben.post("/leagues/join", { code: league.code }));
   expect((await boardOf(ben, league)).units).toHaveLength(2);

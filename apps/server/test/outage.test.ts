@@ -92,6 +92,16 @@ test("when heartbeats work again after ten minutes, the hold is stored before an
   expect(await bensResult()).toBe("met");
 });
 
+test("a running server shows a hold before the close that it moves", async () => {
+  const { server, day } = await morningOfTheClose("11:00");
+  await sql`alter table heartbeat rename to unreachable`.execute(server.db);
+  server.clock.set(on2nd("11:30"));
+  await server.tick();
+  await sql`alter table unreachable rename to heartbeat`.execute(server.db);
+  await server.tick();
+  expect(await day()).toMatchObject({ closesAt: on2nd("13:30"), held: true });
+});
+
 test("a league that fails to close is logged, blocks no other, and counts no late steps once mended", async () => {
   const { server, ana, ben, league, bensResult, lines } = await morningOfTheClose("11:00");
   const healthy = await startedWith([ana, ben], { startDate: "2027-02-02" });

@@ -151,6 +151,14 @@ describe.each(["league_pro", "host_pro_monthly"])("%s in mid-league", (sku) => {
     expect(await passes(league, ana, di, ed)).toEqual([3, 1, 2]);
   });
 
+  test("gives no passes to someone who has left", async () => {
+    const [ana, ben] = await signInAll(await serverForTest(), "Ana", "Ben");
+    const league = await startedWith([ana, ben]);
+    await ok(ben.post(`/leagues/${league.id}/leave`));
+    await buy(ana, sku, league.id);
+    expect(await passes(league, ana, ben)).toEqual([3, 0]);
+  });
+
   test("gives no passes where the host had set none", async () => {
     const [ana, ben] = await signInAll(await serverForTest(), "Ana", "Ben");
     const league = await startedWith([ana, ben], { passesPerPlayer: 0 });

@@ -91,6 +91,7 @@ test("public answers hold nothing private, and a player can be a number there", 
   const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
     .png()
     .toBuffer();
+  await boardOf(ana, league);
   const { photoUrl } = await ok(ben.put("/me/photo", { image: image.toString("base64") }));
   await ok(ben.patch("/me", { timezone: "Pacific/Auckland" }));
   const { id } = memberOf(await boardOf(ana, league), ben);

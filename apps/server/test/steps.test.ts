@@ -20,6 +20,7 @@ test("a lower value changes only the time of the last sync", async () => {
   });
   expect(memberOf(await boardOf(ben, league), ana)).toMatchObject({ steps: 3000, source: "watch", syncedAt });
   expect((await historyOf(ben, league, ana))[0].arrivedAt).toBe("2027-02-01T08:00:00.000Z");
+  expect(await walk(ana, "2027-02-01", 3000)).toMatchObject({ source: "watch" });
   expect(await walk(ana, "2027-02-01", 3001)).toMatchObject({ steps: 3001, source: "phone" });
 });
 
