@@ -14,7 +14,9 @@ const AnimatedGroup = Animated.createAnimatedComponent(G);
 const IS_WEB = Platform.OS === "web";
 /** How much larger than the panel the canvas is. */
 const OVERSCAN = 1.5;
-const MAX_STRETCH = 1.5;
+const MAX_STRETCH = 2.5;
+/** While zooming out, the land is drawn this much smaller than needed, so that it goes on covering the panel. */
+const ZOOM_AHEAD = 2;
 
 /**
  * A phone draws an SVG into a bitmap of its size, so one as large as the zoomed mountain would not fit in
@@ -34,7 +36,8 @@ export function Land({ camera, children }: { camera: Camera; children: ReactNode
       const covers =
         2 * Math.abs(now.x - drawn.get().x) * now.scale <= width * stretch - frame.width &&
         2 * Math.abs(now.y - drawn.get().y) * now.scale <= height * stretch - frame.height;
-      if (!covers || stretch > MAX_STRETCH || (settled && stretch !== 1)) drawn.set(now);
+      if (!covers && !settled) drawn.set({ ...now, scale: now.scale / ZOOM_AHEAD });
+      else if (!covers || stretch > MAX_STRETCH || (settled && stretch !== 1)) drawn.set(now);
     },
   );
 

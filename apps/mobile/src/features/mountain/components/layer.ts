@@ -5,5 +5,5 @@ export const layer: ViewStyle = {
   position: "absolute",
   left: 0,
   top: 0,
-  ...Platform.select({ web: { willChange: "transform" } }),
+  ...Platform.select({ web: { willChange: "transform", contain: "layout style" } }),
 };
