@@ -4,12 +4,35 @@ import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 
+// The types and Node know these, so only a phone would fail.
+const NOT_IN_HERMES = [
+  { property: "toSorted" },
+  { property: "groupBy" },
+  { property: "withResolvers" },
+  { object: "Array", property: "fromAsync" },
+  ...[
+    "DisplayNames",
+    "ListFormat",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
+].map((name) => ({ ...name, message: "Hermes, which runs the app on phones, lacks it." }));
+
 function forbidImports(...patterns) {
   return { "no-restricted-imports": ["error", { patterns }] };
 }
 
 export default defineConfig([
-  globalIgnores(["**/dist", "**/.bench", "**/.expo", "**/expo-env.d.ts", "apps/mobile/{ios,android}", "data"]),
+  globalIgnores([
+    "**/dist",
+    "**/.bench",
+    "**/.expo",
+    "**/expo-env.d.ts",
+    "apps/mobile/{ios,android}",
+    "data",
+  ]),
   {
     files: ["apps/mobile/**"],
     extends: [expo],
@@ -33,6 +56,7 @@ export default defineConfig([
       "no-restricted-properties": [
         "error",
         { object: "Date", property: "now", message: "Take now as an argument." },
+        ...NOT_IN_HERMES,
       ],
     },
   },
@@ -55,8 +79,15 @@ export default defineConfig([
         group: ["@step-league/server", "**/server/**", "**/test/**"],
         message: "Not for the app.",
       }),
+      "no-restricted-properties": ["error", ...NOT_IN_HERMES],
       "no-restricted-syntax": [
         "error",
+        {
+          selector:
+            "JSXOpeningElement[name.name='ScrollView']:not(:has(JSXIdentifier[name=/^(horizontal|keyboardShouldPersistTaps)$/]))",
+          message:
+            'Without keyboardShouldPersistTaps="handled", a tap only closes the keyboard, even in a sheet.',
+        },
         { selector: "Literal[value=/#[0-9a-fA-F]{6}\\b|rgba?\\(/]", message: "Colours live in the tokens." },
       ],
     },

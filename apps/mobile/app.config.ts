@@ -6,7 +6,10 @@ import firebaseFiles from "./plugins/firebaseFiles.js";
 declare const __dirname: string;
 
 // Expo compiles this file alone, so the tokens come through a loader that reads TypeScript.
-const colors = loadTailwind(`${__dirname}/tailwind.config.ts`).theme?.colors as { page: string };
+const colors = loadTailwind(`${__dirname}/tailwind.config.ts`).theme?.colors as {
+  page: string;
+  brand: string;
+};
 
 const appId = process.env.APP_ID || "com.example.stepleague";
 const hasFirebase = Boolean(firebaseFiles.ios ?? firebaseFiles.android);
@@ -68,7 +71,8 @@ const config: ExpoConfig = {
     // Each web page loads its own code, so a spectator never downloads the signed-in app.
     ["expo-router", { asyncRoutes: { web: true, default: false } }],
     ["expo-secure-store", { faceIDPermission: false }],
-    "expo-localization",
+    // The app is in English. Mirrored on an Arabic or Hebrew phone, the mountain and map would lose their pins.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 128, backgroundColor: colors.page },
@@ -95,7 +99,7 @@ const config: ExpoConfig = {
     "react-native-health-connect",
     "./plugins/withHealthPrivacyLink",
     "expo-background-task",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.brand }],
     [
       "expo-calendar",
       {

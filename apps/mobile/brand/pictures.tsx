@@ -1,7 +1,7 @@
 // The app's icons and link preview, made of the mountain's own scenery. `npm run brand` photographs this page.
 import type { ReactElement, ReactNode } from "react";
 import { createRoot } from "react-dom/client";
-import Svg, { G } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 import { Sky } from "@/features/mountain/components/Sky";
 import { Shapes, Terrain } from "@/features/mountain/components/Terrain";
 import { Trail } from "@/features/mountain/components/Trail";
@@ -100,6 +100,12 @@ createRoot(document.body).render(
     <Icon file="assets/adaptive-icon.png" size={648} span={1020} />
     <Icon file="assets/splash-icon.png" size={512} span={680} rounded />
     <Icon file="assets/favicon.png" size={96} span={600} rounded />
+    {/* Android keeps only a notification icon's outline, so the app's own would be a blank disc. */}
+    <div data-file="assets/notification-icon.png" style={{ width: 96, height: 96 }}>
+      <Svg width={96} height={96} viewBox="0 0 24 24">
+        <Path d="M1 22 11 8V1l7 3-5 2v2l10 14Z" fill={colors.ink} />
+      </Svg>
+    </div>
     <Picture
       file="public/link-preview.jpg"
       width={1200}

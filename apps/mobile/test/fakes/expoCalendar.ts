@@ -55,7 +55,10 @@ export const expoCalendar = {
         : new Date(endDate) > from && new Date(startDate) < to,
     ),
   ),
-  getAttendeesForEventAsync: reading((id) => find(id)?.attendees ?? []),
+  // Given the event's own start, iOS gives up at the first other event that it meets.
+  getAttendeesForEventAsync: reading((id, options) =>
+    options?.instanceStartDate && phoneCalendar.events[0].id !== id ? [] : (find(id)?.attendees ?? []),
+  ),
   createEventAsync: writing((calendarId, details) => {
     if (calendarId !== "mine") throw new Error("That calendar is read-only");
     phoneCalendar.events.push({ ...asStored(details), id: String(++nextId) });

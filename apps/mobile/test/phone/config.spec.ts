@@ -113,6 +113,8 @@ describe("Android", () => {
     }
     expect(activity).toContain('"stepleague://privacy"');
     expect(read("android/gradle.properties")).toContain("android.minSdkVersion=26");
+    expect(written).toContain("@drawable/notification_icon");
+    expect(read("android/app/src/main/res/values/strings.xml")).toMatch(/supportsRTL"[^>]*>false</);
   });
 });
 

@@ -27,13 +27,16 @@ export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** How many milliseconds a zone's wall clock is ahead of UTC at an instant. */
+export function offsetIn(zone: string, instant: number): number {
+  // Clocks change only on a quarter hour.
+  const quarterHour = Math.floor(instant / (HOUR_MS / 4)) * (HOUR_MS / 4);
+  return remembered(`${zone} ${quarterHour}`, () => zoneNamed(zone).offset(quarterHour) * 60_000);
+}
+
 /** The calendar date that a zone's wall clock shows at an instant. */
 export function dateIn(zone: string, instant: number): string {
-  // Offsets are whole quarter hours, so the date cannot change within one.
-  const quarterHour = Math.floor(instant / (HOUR_MS / 4)) * (HOUR_MS / 4);
-  return utcDate(
-    remembered(`${zone} ${quarterHour}`, () => quarterHour + zoneNamed(zone).offset(quarterHour) * 60_000),
-  );
+  return utcDate(instant + offsetIn(zone, instant));
 }
 
 /** The instant at which a zone's wall clock shows this hour of this date. */

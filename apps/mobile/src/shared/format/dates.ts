@@ -1,4 +1,4 @@
-import { dateIn, isKnownZone, MINUTE_MS, wallClock } from "@step-league/core";
+import { isKnownZone, MINUTE_MS, offsetIn, wallClock } from "@step-league/core";
 import { deviceZone } from "@/shared/platform/deviceZone";
 import { plural } from "./numbers";
 
@@ -14,14 +14,20 @@ export function formatDate(date: string): string {
   return `${WEEKDAYS[day.getUTCDay()]} ${day.getUTCDate()} ${MONTHS[day.getUTCMonth()]}`;
 }
 
-/** The date on the viewer's own calendar. */
-export function localDate(instant: Instant): string {
+/** The viewer's own clock, as 2027-01-06T14:50. Intl would follow an iPhone's switch to 12 hours. */
+function localClock(instant: Instant): string {
   const moment = new Date(instant);
   const zone = deviceZone();
   // Hermes rejects some valid zone names; its own offset is the next best thing.
-  return isKnownZone(zone)
-    ? dateIn(zone, moment.getTime())
-    : dateIn("UTC", moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS);
+  const offset = isKnownZone(zone)
+    ? offsetIn(zone, moment.getTime())
+    : -moment.getTimezoneOffset() * MINUTE_MS;
+  return new Date(moment.getTime() + offset).toISOString().slice(0, 16);
+}
+
+/** The date on the viewer's own calendar. */
+export function localDate(instant: Instant): string {
+  return localClock(instant).slice(0, 10);
 }
 
 /** The instant at which a date begins on the viewer's own clock. */
@@ -30,20 +36,9 @@ export function localMidnight(date: string): number {
   return isKnownZone(zone) ? wallClock(zone, date, 0) : new Date(`${date}T00:00`).getTime();
 }
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
-
 /** "14:50" on the viewer's own clock. */
 export function formatTime(instant: Instant): string {
-  const zone = deviceZone();
-  const clock =
-    clocks.get(zone) ??
-    new Intl.DateTimeFormat("en-GB", {
-      hour: "2-digit",
-      minute: "2-digit",
-      timeZone: isKnownZone(zone) ? zone : undefined,
-    });
-  clocks.set(zone, clock);
-  return clock.format(new Date(instant));
+  return localClock(instant).slice(11);
 }
 
 /** "Thu 7 Jan, 12:00" on the viewer's own clock. */

@@ -63,7 +63,11 @@ export function BoardView({ todays, sync, onRefresh }: BoardViewProps): ReactEle
     <View className={`flex-1 flex-row ${panes === 2 ? "pl-5" : ""}`}>
       {panes === 3 && (
         <View className="w-1/4 min-w-[380px]">
-          <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+          >
             {summary}
           </ScrollView>
         </View>

@@ -7,10 +7,14 @@ jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
 
 test("the system's calendar gives the date on the phone's own clock", () => {
   const onChange = jest.fn();
-  render(<DateInput label="Start date" value="2027-02-02" min="2027-02-01" onChange={onChange} />);
+  const props = { label: "Start date", value: "2027-02-02", min: "2027-02-01" };
+  render(<DateInput {...props} onChange={() => {}} />);
   fireEvent.press(screen.getByRole("button", { name: "Start date: Tue 2 Feb" }));
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   expect(picker.props.minimumDate).toEqual(new Date(2027, 1, 1));
+  const handler = picker.props.onChange;
+  screen.rerender(<DateInput {...props} onChange={onChange} />);
+  expect(picker.props.onChange).toBe(handler);
 
   fireEvent(picker, "change", { type: "set" }, new Date(2027, 2, 14, 23, 30));
 

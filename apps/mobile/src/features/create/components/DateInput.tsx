@@ -1,5 +1,5 @@
 import DateTimePicker, { type DateTimePickerEvent } from "@react-native-community/datetimepicker";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { formatDate } from "@/shared/format/dates";
 import { colors } from "@/shared/theme/tokens";
@@ -20,13 +20,15 @@ const localDateOf = (day: Date): string =>
 /** The system's calendar: a dialog on Android, and unfolded in place on iOS. */
 export function DateInput({ label, value, min, onChange }: DateInputProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const pick = useCallback(
-    (event: DateTimePickerEvent, day?: Date) => {
-      if (Platform.OS === "android") setOpen(false);
-      if (event.type === "set" && day) onChange(localDateOf(day));
-    },
-    [onChange],
-  );
+  const report = useRef(onChange);
+  useEffect(() => {
+    report.current = onChange;
+  });
+  // Given a new handler, Android's open dialog jumps back to the old date.
+  const pick = useCallback((event: DateTimePickerEvent, day?: Date) => {
+    if (Platform.OS === "android") setOpen(false);
+    if (event.type === "set" && day) report.current(localDateOf(day));
+  }, []);
   return (
     <>
       <PickerButton

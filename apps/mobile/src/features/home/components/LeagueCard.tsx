@@ -13,6 +13,7 @@ import { Text } from "@/shared/components/ui/Text";
 import { leagueRoute } from "@/shared/config/routes";
 import { MODE_NAMES } from "@/shared/format/modes";
 import { formatNumber } from "@/shared/format/numbers";
+import { typeScale } from "@/shared/theme/tokens";
 import { summarise } from "../services/leagueSummary";
 import { LeagueCrest } from "./LeagueCrest";
 
@@ -63,7 +64,8 @@ export function LeagueCard({ entry, hosting, today }: LeagueCardProps): ReactEle
               <Text
                 variant="small"
                 color="muted"
-                className="tracking-normal"
+                // On Android its own smaller line height would clip the whole line.
+                style={{ lineHeight: typeScale["2xl"][1], letterSpacing: 0 }}
               >{` of ${formatNumber(progress.goal)}`}</Text>
             </Text>
           </View>

@@ -22,7 +22,11 @@ export function JourneyLayout({ map, footer, tallMap = false, children }: Journe
           {map}
         </View>
         <View className={`md:w-[400px] md:flex-none ${tallMap ? "shrink" : "flex-1"}`}>
-          <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-5 py-4 md:pt-1">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-5 py-4 md:pt-1"
+          >
             {children}
           </ScrollView>
           {footer ? <View className="gap-3 border-t border-raised px-5 py-3 md:pb-5">{footer}</View> : null}

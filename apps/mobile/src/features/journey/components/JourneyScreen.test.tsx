@@ -12,6 +12,7 @@ import "react-native-gesture-handler/jestSetup";
 import { JourneyScreen } from "./JourneyScreen";
 
 jest.mock("expo-router", () => ({ router: { push: jest.fn() }, useFocusEffect: jest.fn() }));
+jest.mock("@/shared/hooks/useSheetTurn", () => require("@/shared/hooks/useSheetTurn.web"));
 jest.mock("@/shared/api/client", () => ({ api: { get: jest.fn(), post: jest.fn() } }));
 jest.mock("@/features/steps/services/syncSteps", () => ({ syncSteps: jest.fn() }));
 jest.mock("expo-location", () => ({

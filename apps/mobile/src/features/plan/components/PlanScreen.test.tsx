@@ -15,6 +15,7 @@ const mockServer = { plan: null, savesLeft: Infinity, received: [] };
 
 jest.mock("expo-calendar", () => require("../../../../test/fakes/expoCalendar").expoCalendar);
 jest.mock("expo-router", () => ({ router: {}, useFocusEffect: () => {} }));
+jest.mock("@/shared/hooks/useSheetTurn", () => require("@/shared/hooks/useSheetTurn.web"));
 jest.mock("@/shared/components/feedback/toast", () => ({
   toast: { error: jest.fn() },
   ToastHost: () => null,

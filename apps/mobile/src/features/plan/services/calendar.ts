@@ -61,7 +61,8 @@ async function isBusy(event: Native.Event): Promise<boolean> {
   }
   // Only iOS says which attendee is the user. Elsewhere an invitation counts as busy.
   if (Platform.OS !== "ios") return true;
-  const attendees = await Native.getAttendeesForEventAsync(event.id, { instanceStartDate: event.startDate });
+  // Given the event's start as well, the library finds no attendees once another event is near.
+  const attendees = await Native.getAttendeesForEventAsync(event.id);
   return !attendees.some(
     ({ isCurrentUser, status }) => isCurrentUser && status === Native.AttendeeStatus.DECLINED,
   );

@@ -15,6 +15,7 @@ import { resetPhone, server, signInAs, walk } from "../../../../test/fakes/steps
 import { SettingsScreen } from "./SettingsScreen";
 
 jest.mock("expo-router", () => ({ router: {}, useFocusEffect: () => {} }));
+jest.mock("@/shared/hooks/useSheetTurn", () => require("@/shared/hooks/useSheetTurn.web"));
 
 const RECEIPT = { store: "local", sku: "league_pro", transactionId: "t-1" };
 const PLAN = { walks: [{ id: "walk", start: "2027-02-08T17:00:00Z", minutes: 30 }] };

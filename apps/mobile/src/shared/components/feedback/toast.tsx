@@ -1,13 +1,25 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { TONES, type Tone } from "./tones";
 
-const show = (tone: Tone) => (message: string) => Toast.show({ text1: message, props: { tone } });
+let showing: ToastShowParams | null = null;
+
+const show = (tone: Tone) => (message: string) => {
+  const params: ToastShowParams = {
+    text1: message,
+    props: { tone },
+    onHide() {
+      if (showing === params) showing = null;
+    },
+  };
+  showing = params;
+  Toast.show(params);
+};
 
 export const toast = { success: show("success"), info: show("info"), error: show("danger") };
 
@@ -34,6 +46,8 @@ const config: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
+  // A sheet that closes hands its toast to the host below.
+  useEffect(() => () => void (showing && Toast.show(showing)), []);
   return (
     <Toast
       config={config}

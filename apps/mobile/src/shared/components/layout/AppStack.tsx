@@ -5,5 +5,14 @@ import { useReducedMotion } from "@/shared/hooks/useReducedMotion";
 /** Screens draw their own headers. */
 export function AppStack(): ReactElement {
   const still = useReducedMotion();
-  return <Stack screenOptions={{ headerShown: false, animation: still ? "none" : "default" }} />;
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: still ? "none" : "default",
+        // From iOS 26 a swipe anywhere goes back, which would compete with dragging the mountain or the map.
+        fullScreenGestureEnabled: false,
+      }}
+    />
+  );
 }

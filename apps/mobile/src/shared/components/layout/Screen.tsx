@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePageTitle } from "@/shared/hooks/usePageTitle";
 import { colors } from "@/shared/theme/tokens";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { Header, type HeaderProps } from "./Header";
 
 const WIDTHS = { narrow: "max-w-[440px]", regular: "max-w-[680px]", wide: "max-w-[1080px]", full: "" };
@@ -50,7 +51,7 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
+    <AboveKeyboard style={{ backgroundColor: colors.page }}>
       <View
         role="main"
         className="flex-1"
@@ -79,6 +80,6 @@ export function Screen({
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

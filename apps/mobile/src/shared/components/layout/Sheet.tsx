@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSheetTurn } from "@/shared/hooks/useSheetTurn";
 import { ToastHost } from "../feedback/toast";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { Rise } from "./Rise";
 
 interface SheetProps {
@@ -18,7 +20,8 @@ interface SheetProps {
 /** Rises from the bottom of a phone; on a wide screen it is a dialog in the middle. */
 export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const shown = useSheetTurn(visible);
+  if (!shown) return null;
   return (
     <Modal
       transparent
@@ -27,7 +30,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View
           className="flex-1 items-center justify-end bg-black/65 md:justify-center"
           style={{ paddingTop: insets.top + 24 }}
@@ -64,7 +67,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             </View>
           </Rise>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <ToastHost />
     </Modal>
   );
