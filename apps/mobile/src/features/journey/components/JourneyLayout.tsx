@@ -21,7 +21,7 @@ export function JourneyLayout({ map, footer, tallMap = false, children }: Journe
         >
           {map}
         </View>
-        <View className={`md:w-[400px] md:flex-none ${tallMap ? "shrink" : "flex-1"}`}>
+        <View className={`md:shrink-0 md:grow-0 md:basis-[400px] ${tallMap ? "shrink" : "flex-1"}`}>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

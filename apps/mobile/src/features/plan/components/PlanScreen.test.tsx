@@ -51,7 +51,9 @@ const inCalendar = () =>
   walkEvents()
     .map(({ startDate }) => clock(startDate))
     .sort();
-const reminders = () => [...notifier.pending.values()].map((reminder) => clock(reminder.at)).sort();
+// A phone has shown those whose time has passed.
+const reminders = () =>
+  [...notifier.pending.values()].flatMap(({ at }) => (at > Date.now() ? clock(at) : [])).sort();
 const onServer = () => mockServer.plan.walks.map(({ start }) => clock(start));
 const setTime = (time) => jest.spyOn(Date, "now").mockReturnValue(at(time));
 
