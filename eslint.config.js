@@ -20,6 +20,8 @@ const NOT_IN_HERMES = [
   ].map((property) => ({ object: "Intl", property })),
 ].map((name) => ({ ...name, message: "Hermes, which runs the app on phones, lacks it." }));
 
+const AUTO_BASIS = /\bflex-(none|auto|initial)\b/;
+
 function forbidImports(...patterns) {
   return { "no-restricted-imports": ["error", { patterns }] };
 }
@@ -87,6 +89,10 @@ export default defineConfig([
             "JSXOpeningElement[name.name='ScrollView']:not(:has(JSXIdentifier[name=/^(horizontal|keyboardShouldPersistTaps)$/]))",
           message:
             'Without keyboardShouldPersistTaps="handled", a tap only closes the keyboard, even in a sheet.',
+        },
+        {
+          selector: `:matches(Literal[value=${AUTO_BASIS}], TemplateElement[value.raw=${AUTO_BASIS}])`,
+          message: "On phones this class keeps the earlier basis. Use grow, shrink and basis.",
         },
         { selector: "Literal[value=/#[0-9a-fA-F]{6}\\b|rgba?\\(/]", message: "Colours live in the tokens." },
       ],
