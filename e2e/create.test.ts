@@ -143,3 +143,21 @@ test("the host edits a lobby whose start date has passed", async () => {
   await see(page, "Monday Club");
   await see(page, "No passes");
 });
+
+test("the browser's Back asks before discarding a form, and the address follows the answer", async () => {
+  const { server, open } = await startApp();
+  const page = await open("/", { as: await server.signIn("Ana"), reducedMotion: "reduce" });
+  await press(page, "Create a league");
+  await field(page, "League name").fill("Half done");
+
+  await page.goBack();
+  await press(page, "Keep editing");
+  await seeNo(page, "Discard your changes?");
+  await page.waitForURL("/create");
+  expect(await field(page, "League name").inputValue()).toBe("Half done");
+
+  await page.goBack();
+  await press(page, "Discard");
+  await see(page, "No leagues yet");
+  await page.waitForURL("/");
+});

@@ -21,6 +21,12 @@
         display: flex;
         flex: 1;
       }
+      #root:empty::after {
+        content: "Loading…";
+        margin: auto;
+        font-family: system-ui, sans-serif;
+        opacity: 0.7;
+      }
     </style>
   </head>
   <body>

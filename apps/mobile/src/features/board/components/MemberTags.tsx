@@ -18,7 +18,10 @@ export function MemberTags({ board: { league, day }, unit, member }: MemberTagsP
   const passes = member.passesLeft === 0 ? "No passes" : plural(member.passesLeft, "pass", "passes");
   return (
     <>
-      <SourceBadge source={member.source} steps={member.steps} goal={day.goal} />
+      {/* Beside a season's total, "Not synced" for its last day would read as a fault. */}
+      {(member.source !== null || league.state === "active") && (
+        <SourceBadge source={member.source} steps={member.steps} goal={day.goal} />
+      )}
       {member.left && <Tag label="Left" />}
       {playing && (
         <Tag

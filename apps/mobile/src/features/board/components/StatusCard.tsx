@@ -9,6 +9,8 @@ import { ProgressBar } from "@/shared/components/ui/ProgressBar";
 import { Text } from "@/shared/components/ui/Text";
 import { useNow } from "@/shared/hooks/useNow";
 import { tint, typeScale, type ColorName } from "@/shared/theme/tokens";
+import { useBoard } from "../hooks/useBoard";
+import { useSeat } from "../hooks/useSeat";
 import type { Seat } from "../services/standings";
 import { statusOf, type Status } from "../services/status";
 import { SECTIONS, type Look } from "./looks";
@@ -27,7 +29,16 @@ const WITHIN_A_LINE = { lineHeight: typeScale["3xl"][1], letterSpacing: 0 };
 
 /** The one glance: safe or not, steps to go, what stopping now would mean, and the time left. */
 export function StatusCard({ board, seat }: { board: Board; seat: Seat | null }): ReactElement {
-  const { mood, label, figure, words, progress, outlook, clock } = statusOf(board, seat, useNow());
+  const dayBefore = board.openDays.find((dayIndex) => dayIndex === board.day.dayIndex - 1);
+  const before = useBoard(dayBefore).data;
+  const seatBefore = useSeat(before?.day.dayIndex === dayBefore ? before : undefined);
+  const outEarlier = seatBefore?.unit.outlook === "missed";
+  const { mood, label, figure, words, progress, outlook, race, clock } = statusOf(
+    board,
+    seat,
+    useNow(),
+    outEarlier,
+  );
   const look = MOODS[mood];
   return (
     <Card testID="status" flush style={{ borderColor: tint(look.color, 0.35) }}>
@@ -63,6 +74,7 @@ export function StatusCard({ board, seat }: { board: Board; seat: Seat | null })
         )}
         <View className="gap-1 border-t border-raised pt-2">
           <Line {...look.outlook} text={outlook} strong />
+          {race ? <Line icon="trophy-outline" color="gold" text={race} strong /> : null}
           {clock ? <Line icon="time-outline" color="muted" text={clock} /> : null}
         </View>
       </View>

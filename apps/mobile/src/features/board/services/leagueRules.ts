@@ -1,6 +1,6 @@
 import { goalOn, type Board } from "@step-league/core";
 import type { IconName } from "@/shared/components/ui/Icon";
-import { formatDate, formatTime } from "@/shared/format/dates";
+import { formatDate, formatDateTime } from "@/shared/format/dates";
 import { formatNumber, plural } from "@/shared/format/numbers";
 import { UNIT_NOUN } from "./wording";
 
@@ -24,16 +24,18 @@ export function leagueRules({ league, day }: Board): LeagueRule[] {
   const passes =
     league.passesPerPlayer === 0
       ? `There are no passes. A ${noun} short at the close is out.`
-      : `Each player gets ${plural(league.passesPerPlayer, "pass", "passes")}. A short day uses one by itself.${payer} With none left, a short day means out.`;
-  const ownTime = formatTime(day.closesAt);
-  const localClose = day.held || ownTime === "12:00" ? "" : ` (${ownTime} for you)`;
+      : `Each player gets ${plural(league.passesPerPlayer, "pass", "passes")}. A short day uses one automatically.${payer} With none left, a short day means out.`;
+  // With its date, since far to the west a close falls on the same evening.
+  const localClose = day.closed
+    ? ""
+    : ` For you, day ${day.dayIndex} closes ${formatDateTime(day.closesAt)}.`;
 
   return [
     { icon: "trending-up", title: "Meet each day's goal", text: `${start} ${goals}${pooling}` },
     {
       icon: "time-outline",
       title: "Sync before the close",
-      text: `Your day runs from midnight to midnight. It closes at 12:00 the next day, ${league.timezone.replace(/_/g, " ")} time${localClose}. Steps that arrive later don't count.`,
+      text: `Your day runs from midnight to midnight. It closes at 12:00 the next day, ${league.timezone.replace(/_/g, " ")} time.${localClose} Steps that arrive later don't count.`,
     },
     { icon: "ticket-outline", title: "Passes", text: passes },
     {

@@ -23,7 +23,7 @@ export function earlierDayNotice(
       pass: { tone: "warning", fate: "a pass will be used" },
       missed: { tone: "danger", fate: `${solo ? "you" : "it"} will be out` },
     } as const
-  )[unit.outlook];
+  )[unit.section === "safe" ? "met" : unit.outlook];
   const tally = `${formatNumber(unit.steps)} of ${formatNumber(unitGoal(day.goal, unit.size))}`;
   return { tone, message: `${closes} ${solo ? "You have" : `Your ${league.mode} has`} ${tally}: ${fate}.` };
 }

@@ -6,12 +6,13 @@ const MONDAY_EVENING = "2027-02-01T18:40:00Z";
 const TUESDAY_MORNING = "2027-02-02T09:30:00Z";
 const DUOS = { Hares: ["Ana", "Ben"], Foxes: ["Cy", "Di"] };
 
-function statusFor(viewer: string | null, story: Story, now: string) {
+function statusFor(viewer: string | null, story: Story, now: string, outEarlier = false) {
   const board = playedBoard(story);
   const status = statusOf(
     board,
     findSeat(board, (member) => member.id === viewer),
     Date.parse(now),
+    outEarlier,
   );
   return { ...status, headline: `${status.figure} ${status.words}`.trim() };
 }
@@ -69,7 +70,29 @@ test.each<[string, Story, string, object]>([
     "safe on the final day",
     { steps: { Ana: [9000, 9000, 9000], Ben: [9000, 9000] }, closedDays: 2 },
     "2027-02-03T18:00:00Z",
-    { mood: "safe", outlook: expect.stringContaining("total steps decide") },
+    {
+      mood: "safe",
+      outlook: expect.stringContaining("total steps decide"),
+      race: "In total, you're 9,000 steps ahead of Ben.",
+    },
+  ],
+  [
+    "behind on the final day, where someone who is out does not count",
+    { steps: { Ana: [6000, 6000, 7000], Ben: [9000, 9000, 2000], Cy: [50_000] }, closedDays: 2 },
+    "2027-02-03T18:00:00Z",
+    { race: "In total, you're 1,000 steps behind Ben." },
+  ],
+  [
+    "the totals are unknown while the day before the final is open",
+    { steps: { Ana: [6000, 6000, 7000], Ben: [9000, 9000] }, closedDays: 1, day: 3 },
+    "2027-02-03T09:00:00Z",
+    { race: null },
+  ],
+  [
+    "a kept Board outlives its day",
+    { steps: { Ana: [3800], Ben: [] } },
+    "2027-02-02T12:00:00Z",
+    { clock: "Time is up. Waiting for the result." },
   ],
   [
     "a duo pools its steps and passes",
@@ -101,10 +124,17 @@ test.each<[string, Story, string, object]>([
   expect(statusFor("Ana", story, now)).toMatchObject(expected);
 });
 
-test("a spectator is told how many are safe and how many would go out", () => {
+test("walking today is not offered as a way out of an uncovered yesterday", () => {
+  const story = { steps: { Ana: [4000, 100], Ben: [] }, day: 2 };
+  expect(statusFor("Ana", story, TUESDAY_MORNING, true).outlook).toBe(
+    "An earlier day is short, with no pass to cover it. Unless its steps arrive, you're out.",
+  );
+});
+
+test("a spectator is told how many are safe and how many have no cover", () => {
   expect(statusFor(null, { steps: { Ana: [6000], Ben: [10], Cy: [20] } }, MONDAY_EVENING)).toMatchObject({
     headline: "1 of 3 players safe",
-    outlook: "If no more steps arrive, 2 players go out.",
+    outlook: "2 players are short with no pass to cover it.",
   });
 });
 

@@ -1,6 +1,7 @@
 import { addDays, goalOn, stepsShort, unitGoal, type Board, type Day } from "@step-league/core";
 import { formatDate, formatDuration, localMidnight } from "@/shared/format/dates";
 import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
+import { raceForTheTitle } from "./race";
 import { countPlayers, isInPlay, type Seat } from "./standings";
 import { UNIT_NOUN } from "./wording";
 
@@ -14,18 +15,24 @@ export interface Status {
   progress: { share: number; text: string; aside: string } | null;
   /** What happens next if nothing changes. */
   outlook: string;
+  /** On the final day, who is ahead. */
+  race?: string | null;
   /** How long is left. */
   clock: string | null;
 }
 
-/** For a league that has not finished. */
-export function statusOf(board: Board, seat: Seat | null, now: number): Status {
+/** For a league that has not finished. `outEarlier` says that an earlier open day would put the viewer out. */
+export function statusOf(board: Board, seat: Seat | null, now: number, outEarlier = false): Status {
   if (board.league.state === "lobby") return lobbyStatus(board);
   if (seat?.unit.status === "out") return outStatus(board, seat);
   const untilStart = localMidnight(board.day.date) - now;
   const stepsSoFar = seat ? seat.unit.steps : Math.max(...board.units.map((unit) => unit.steps));
   if (!isInPlay(board) || (untilStart > 0 && stepsSoFar === 0)) return waitingStatus(board, untilStart);
-  return { ...(seat ? playerStatus(board, seat, now) : fieldStatus(board)), clock: clockOf(board.day, now) };
+  return {
+    ...(seat ? playerStatus(board, seat, now, outEarlier) : fieldStatus(board)),
+    race: raceForTheTitle(board, seat?.unit),
+    clock: clockOf(board.day, now),
+  };
 }
 
 function lobbyStatus(board: Board): Status {
@@ -71,7 +78,12 @@ function outStatus({ league, day, units }: Board, { unit, member }: Seat): Statu
   };
 }
 
-function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit<Status, "clock"> {
+function playerStatus(
+  { league, day }: Board,
+  { unit }: Seat,
+  now: number,
+  outEarlier: boolean,
+): Omit<Status, "clock"> {
   const solo = league.mode === "solo";
   const youAre = solo ? "you're" : `your ${league.mode} is`;
   const goal = unitGoal(day.goal, unit.size);
@@ -82,6 +94,8 @@ function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit
     text: `${formatNumber(unit.steps)} of ${formatNumber(goal)}${solo ? "" : " together"}`,
     aside: `${plural(passes, "pass", "passes")} left`,
   };
+
+  const earlierDayShort = `An earlier day is short, with no pass to cover it. Unless its steps arrive, ${youAre} out.`;
 
   if (unit.section === "walking") {
     const condition =
@@ -97,7 +111,10 @@ function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit
       figure: formatNumber(short),
       words: `${short === 1 ? "step" : "steps"} to go`,
       progress,
-      outlook: `${condition}, ${covered ? "a pass will be used" : `${youAre} out${despitePasses}`}.`,
+      outlook:
+        outEarlier && !covered
+          ? earlierDayShort
+          : `${condition}, ${covered ? "a pass will be used" : `${youAre} out${despitePasses}`}.`,
     };
   }
   if (unit.outlook === "missed") {
@@ -107,18 +124,18 @@ function playerStatus({ league, day }: Board, { unit }: Seat, now: number): Omit
       figure: "Not safe yet",
       words: "",
       progress,
-      outlook: `This day's goal is met, but an earlier day is short. Unless its steps arrive, ${youAre} out.`,
+      outlook: earlierDayShort,
     };
   }
   return {
     mood: "safe",
     label: "Safe",
-    figure: solo ? "You're safe" : "You're all safe",
+    figure: solo ? "You're safe" : `Your ${league.mode} is safe`,
     words: "",
     progress,
     outlook:
       day.dayIndex === league.durationDays
-        ? "Final day: total steps decide among those still in, so every step counts."
+        ? "Final day: total steps decide among those still in."
         : `Day ${day.dayIndex + 1}'s goal is ${formatNumber(goalOn(league, day.dayIndex + 1))}${solo ? "" : " each"}.`,
   };
 }
@@ -134,7 +151,10 @@ function fieldStatus({ league, units }: Board): Omit<Status, "clock"> {
     figure: `${safe} of ${stillIn.length}`,
     words: `${noun}s safe`,
     progress: { share: safe / stillIn.length, text: `${stillIn.length - safe} still to walk`, aside: "" },
-    outlook: `If no more steps arrive, ${atRisk === 0 ? "nobody goes" : plural(atRisk, `${noun} goes`, `${noun}s go`)} out.`,
+    outlook:
+      atRisk === 0
+        ? `Every ${noun} is safe or covered by a pass.`
+        : `${plural(atRisk, `${noun} is`, `${noun}s are`)} short with no pass to cover it.`,
   };
 }
 
@@ -145,7 +165,7 @@ function walkingEnds(day: Day): number {
 
 function clockOf(day: Day, now: number): string {
   const toWalk = walkingEnds(day) - now;
-  return toWalk > 0
-    ? `${formatDuration(toWalk)} left to walk`
-    : `${formatDuration(Date.parse(day.closesAt) - now)} left to sync`;
+  const toSync = Date.parse(day.closesAt) - now;
+  if (toWalk > 0) return `${formatDuration(toWalk)} left to walk`;
+  return toSync > 0 ? `${formatDuration(toSync)} left to sync` : "Time is up. Waiting for the result.";
 }

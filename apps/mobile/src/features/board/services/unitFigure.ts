@@ -17,7 +17,12 @@ export function unitFigure(board: Board, unit: BoardUnit): FigureProps | null {
   }
   if (!isInPlay(board)) return null;
   if (unit.section === "out") return { steps: unit.steps, greyed: true, ...out };
-  if (unit.section === "safe") return { steps: unit.steps, note: "Safe", noteColor: "success" };
+  if (unit.section === "safe") {
+    // An earlier day that is still open can put out a unit that has met this one.
+    return unit.outlook === "missed"
+      ? { steps: unit.steps, note: "At risk", noteColor: "danger" }
+      : { steps: unit.steps, note: "Safe", noteColor: "success" };
+  }
   const short = formatNumber(stepsShort(unit.steps, day.goal, unit.size));
   return { steps: unit.steps, note: `${short} short`, noteColor: "warning" };
 }

@@ -1,12 +1,17 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { ConfirmSheet } from "@/shared/components/layout/ConfirmSheet";
 
 /** Asks before Back, or a swipe, throws away what was typed. */
 export function DiscardGuard({ active }: { active: boolean }): ReactElement {
   const navigation = useNavigation();
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);
-  usePreventRemove(active, ({ data }) => setBlocked(data.action));
+  usePreventRemove(active, ({ data: { action } }) => {
+    // The browser's Back arrives as a reset, after the address has already changed.
+    if (Platform.OS === "web" && action.type === "RESET") history.forward();
+    setBlocked(action);
+  });
   return (
     <ConfirmSheet
       visible={blocked !== null}

@@ -5,7 +5,8 @@ import { Figure } from "@/features/board/components/Figure";
 import { Tag } from "@/features/board/components/Tag";
 import { listNames, whenItIs } from "@/features/board/services/wording";
 import { Text } from "@/shared/components/ui/Text";
-import { formatDate } from "@/shared/format/dates";
+import { formatDate, localDate } from "@/shared/format/dates";
+import { plural } from "@/shared/format/numbers";
 import { phaseOf } from "../services/dayGroups";
 import { DayTile } from "./DayTile";
 
@@ -20,6 +21,7 @@ interface DayRowProps {
 
 export function DayRow({ day, board, now, onPress }: DayRowProps): ReactElement {
   const phase = phaseOf(day, board.openDays);
+  const solo = board.league.mode === "solo";
   const eliminated = board.units
     .filter((unit) => day.eliminatedUnitIds.includes(unit.id))
     .map((unit) => unit.name);
@@ -32,21 +34,17 @@ export function DayRow({ day, board, now, onPress }: DayRowProps): ReactElement 
           {phase === "closed" && (
             <Tag
               color={day.survivors ? "success" : "muted"}
-              label={`${day.survivors} survived${eliminated.length === 0 ? ", nobody out" : ""}`}
+              label={`${solo ? day.survivors : plural(day.survivors ?? 0, "player")} survived${eliminated.length === 0 ? ", nobody out" : ""}`}
             />
           )}
           {phase === "open" && (
             <Tag
               color="accent"
-              label={`Closes ${whenItIs(day.closesAt, now)}${day.held ? ", held for an outage" : ""}`}
+              label={`${day.date > localDate(now) ? "Begun further east. " : ""}Closes ${whenItIs(day.closesAt, now)}${day.held ? ", held for an outage" : ""}`}
             />
           )}
         </View>
-        <Figure
-          steps={day.goal}
-          note={board.league.mode === "solo" ? "goal" : "goal each"}
-          greyed={phase === "coming"}
-        />
+        <Figure steps={day.goal} note={solo ? "goal" : "goal each"} greyed={phase === "coming"} />
       </View>
       {eliminated.length > 0 && (
         <Text variant="small" color="muted" className="pl-14">

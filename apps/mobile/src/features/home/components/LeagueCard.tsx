@@ -72,7 +72,7 @@ export function LeagueCard({ entry, hosting, today }: LeagueCardProps): ReactEle
           <ProgressBar value={progress.steps / progress.goal} height={6} />
         </View>
       )}
-      {warning && <Notice tone="warning" message={warning} />}
+      {warning && <Notice {...warning} />}
 
       <View className="mt-auto border-t border-raised pt-3">
         <Figures figures={figures} />

@@ -29,6 +29,12 @@ test.each([
     "2027-01-31",
     "Starts Mon 1 Feb",
   ],
+  [
+    "a duo that has met today, with no pass for yesterday",
+    duo(2, { openDays: [{ ...day(1, 8000), outlook: "missed" }, day(2, 10_500)] }),
+    "2027-02-02",
+    "At risk",
+  ],
   ["a duo that is out", duo(3, { status: "out", outOnDay: 2 }), "2027-02-03", "Out on day 2"],
   ["a host who doesn't play", duo(3, null), "2027-02-03", "Running"],
 ])("the status of %s", (_name, entry, today, status) => {
@@ -38,6 +44,6 @@ test.each([
 test("being safe today does not hide that yesterday is short", () => {
   expect(summarise(duo(2, { openDays: [day(1, 8000), day(2, 10_500)] }), "2027-02-02")).toMatchObject({
     progress: { label: "Today · Soles", steps: 10_500, goal: 10_000 },
-    warning: "Day 1 is 2,000 short and closes at 12:00. A pass will be used.",
+    warning: { tone: "warning", message: "Day 1 is 2,000 short and closes at 12:00. A pass will be used." },
   });
 });

@@ -1,5 +1,7 @@
 import { goalOn, stepsShort, unitGoal, type MyDay, type MyLeague } from "@step-league/core";
-import { formatDate, formatTime } from "@/shared/format/dates";
+import { whenItIs } from "@/features/board/services/wording";
+import type { Tone } from "@/shared/components/feedback/tones";
+import { formatDate, localMidnight } from "@/shared/format/dates";
 import { formatNumber, ordinal, plural } from "@/shared/format/numbers";
 import type { ColorName } from "@/shared/theme/tokens";
 
@@ -10,7 +12,7 @@ interface LeagueSummary {
   /** The steps of the player's unit against its goal; null when nothing is being walked for. */
   progress: { label: string; steps: number; goal: number } | null;
   /** An earlier day that is still open, and short. */
-  warning: string | null;
+  warning: { tone: Tone; message: string } | null;
   figures: { label: string; value: string }[];
   action: string;
 }
@@ -75,13 +77,18 @@ function whileRunning(
   if (!me || !day) return { ...summary, status: { label: "Running", color: "accent" } };
 
   const shortOf = (open: MyDay): number => stepsShort(open.unitSteps, open.goal, me.unitSize);
-  const earlier = me.openDays.find((open) => open.dayIndex < dayIndex && shortOf(open) > 0);
+  const shortBefore = me.openDays.filter((open) => open.dayIndex < dayIndex && shortOf(open) > 0);
+  const uncovered = shortBefore.find((open) => open.outlook === "missed");
+  const earlier = uncovered ?? shortBefore[0];
   const toGo = { label: "To go", value: formatNumber(shortOf(day)) };
   const when = day.date === today ? "Today" : formatDate(day.date);
   return {
     ...summary,
-    status:
-      shortOf(day) === 0 ? { label: "Safe", color: "success" } : { label: "Still to walk", color: "warning" },
+    status: uncovered
+      ? { label: "At risk", color: "danger" }
+      : shortOf(day) === 0
+        ? { label: "Safe", color: "success" }
+        : { label: "Still to walk", color: "warning" },
     figures: [...standing, toGo],
     progress: {
       label: me.unitSize > 1 ? `${when} · ${me.unitName}` : when,
@@ -89,7 +96,10 @@ function whileRunning(
       goal: unitGoal(day.goal, me.unitSize),
     },
     warning: earlier
-      ? `Day ${earlier.dayIndex} is ${formatNumber(shortOf(earlier))} short and closes at ${formatTime(earlier.closesAt)}. ${earlier.outlook === "pass" ? "A pass will be used." : "No pass covers it."}`
+      ? {
+          tone: uncovered ? "danger" : "warning",
+          message: `Day ${earlier.dayIndex} is ${formatNumber(shortOf(earlier))} short and closes ${whenItIs(earlier.closesAt, localMidnight(today))}. ${uncovered ? "No pass covers it." : "A pass will be used."}`,
+        }
       : null,
   };
 }
