@@ -115,7 +115,7 @@ test("a team's row shows its goal and each member's part, with a nudge", async (
   await see(team, "Goal 5,000 × 3 = 15,000");
   await see(team, "3,200 short");
   expect(await team.getByRole("button", { name: /Ana/ }).textContent()).toMatch(
-    /Watch.*3 passes.*Synced 25 min ago.*9,000.*60%/,
+    /Watch.*3 passes.*Last sync 25 min ago.*9,000.*60%/,
   );
   await see(team.getByRole("button", { name: /Cy/ }), "Not synced");
   await see(part(page, "row-safe"), "Unusually high");

@@ -46,6 +46,7 @@ export function GroupBody({
   const heading = <GroupHeading name={unit.name} detail={detail} {...ends} />;
   if (brief) return heading;
 
+  const hasOthers = unit.members.some((member) => !member.left && member.id !== viewerMembershipId);
   const greyed = inPlay && !contending;
   const shareOf = (steps: number): string | undefined =>
     contending ? `${Math.floor((steps * 100) / goal)}%` : undefined;
@@ -68,7 +69,7 @@ export function GroupBody({
           <MemberTags board={board} unit={unit} member={member} />
         </PlayerRow>
       ))}
-      {contending && unit.section === "walking" && (own || isHost) && (
+      {contending && unit.section === "walking" && (own || isHost) && hasOthers && (
         <Button
           label={`Nudge ${own ? "your" : "this"} ${board.league.mode}`}
           icon="megaphone-outline"

@@ -16,6 +16,8 @@ export function MemberTags({ board: { league, day }, unit, member }: MemberTagsP
   if (league.state === "lobby") return <Tag label="Joined" />;
   const playing = league.state === "active" && unit.status === "in" && !member.left;
   const passes = member.passesLeft === 0 ? "No passes" : plural(member.passesLeft, "pass", "passes");
+  // Where nobody ever had a pass, every row would be red.
+  const exposed = unit.outlook === "missed" && member.passesLeft === 0 && league.passesPerPlayer > 0;
   return (
     <>
       {/* Beside a season's total, "Not synced" for its last day would read as a fault. */}
@@ -23,17 +25,12 @@ export function MemberTags({ board: { league, day }, unit, member }: MemberTagsP
         <SourceBadge source={member.source} steps={member.steps} goal={day.goal} />
       )}
       {member.left && <Tag label="Left" />}
-      {playing && (
-        <Tag
-          label={passes}
-          color={unit.outlook === "missed" && member.passesLeft === 0 ? "danger" : "muted"}
-        />
-      )}
+      {playing && <Tag label={passes} color={exposed ? "danger" : "muted"} />}
       {playing && unit.size > 1 && member.syncedAt ? <LastSync at={member.syncedAt} /> : null}
     </>
   );
 }
 
 function LastSync({ at }: { at: string }): ReactNode {
-  return <Tag label={`Synced ${formatAgo(at, useNow())}`} />;
+  return <Tag label={`Last sync ${formatAgo(at, useNow())}`} />;
 }

@@ -89,6 +89,18 @@ test.each<[string, Story, string, object]>([
     { race: null },
   ],
   [
+    "a partner further east has begun",
+    { steps: { Ana: [], Ben: [800], Cy: [], Di: [] }, groups: DUOS },
+    "2027-01-31T21:00:00Z",
+    { outlook: "If your duo stops now, it's out.", clock: "Day 1 begins for you in 3 h" },
+  ],
+  [
+    "everyone is short with no pass",
+    { steps: { Ana: [3800], Ben: [100] } },
+    MONDAY_EVENING,
+    { race: "If all go out together, the most steps on this day wins." },
+  ],
+  [
     "a kept Board outlives its day",
     { steps: { Ana: [3800], Ben: [] } },
     "2027-02-02T12:00:00Z",
@@ -111,7 +123,7 @@ test.each<[string, Story, string, object]>([
     {
       label: "Out on day 1",
       headline: "4,200 steps on day 2",
-      outlook: expect.stringContaining("You placed 3rd of 3."),
+      outlook: expect.stringContaining("Day 1 closed on 10 of 5,000. You placed 3rd of 3."),
     },
   ],
   [

@@ -15,7 +15,7 @@ export interface Status {
   progress: { share: number; text: string; aside: string } | null;
   /** What happens next if nothing changes. */
   outlook: string;
-  /** On the final day, who is ahead. */
+  /** What decides the title, on a day that may end the league. */
   race?: string | null;
   /** How long is left. */
   clock: string | null;
@@ -67,13 +67,14 @@ function waitingStatus({ day }: Board, untilStart: number): Status {
 
 function outStatus({ league, day, units }: Board, { unit, member }: Seat): Status {
   const who = league.mode === "solo" ? "You" : `Your ${league.mode}`;
+  const missedGoal = unitGoal(goalOn(league, unit.outOnDay ?? day.dayIndex), unit.size);
   return {
     mood: "out",
     label: `Out on day ${unit.outOnDay}`,
     figure: formatNumber(member.steps),
     words: `${member.steps === 1 ? "step" : "steps"} on day ${day.dayIndex}`,
     progress: null,
-    outlook: `${who} placed ${ordinal(unit.rank)} of ${units.length}. Keep walking: your steps still show, unranked.`,
+    outlook: `Day ${unit.outOnDay} closed on ${formatNumber(unit.lastDaySteps)} of ${formatNumber(missedGoal)}. ${who} placed ${ordinal(unit.rank)} of ${units.length}. Keep walking: your steps still show, unranked.`,
     clock: null,
   };
 }
@@ -98,10 +99,10 @@ function playerStatus(
   const earlierDayShort = `An earlier day is short, with no pass to cover it. Unless its steps arrive, ${youAre} out.`;
 
   if (unit.section === "walking") {
-    const condition =
-      now < walkingEnds(day)
-        ? `If ${solo ? "you stop" : `your ${league.mode} stops`} now`
-        : "If no more steps arrive";
+    const walking = now < walkingEnds(day);
+    const condition = walking
+      ? `If ${solo ? "you stop" : `your ${league.mode} stops`} now`
+      : "If no more steps arrive";
     const covered = unit.outlook === "pass";
     // An earlier open day may spend the last pass, and passes that came with Pro start the next day.
     const despitePasses = passes > 0 ? ": no pass will cover this day" : "";
@@ -114,7 +115,7 @@ function playerStatus(
       outlook:
         outEarlier && !covered
           ? earlierDayShort
-          : `${condition}, ${covered ? "a pass will be used" : `${youAre} out${despitePasses}`}.`,
+          : `${condition}, ${covered ? "a pass will be used" : `${solo || !walking ? youAre : "it's"} out${despitePasses}`}.`,
     };
   }
   if (unit.outlook === "missed") {
@@ -164,6 +165,9 @@ function walkingEnds(day: Day): number {
 }
 
 function clockOf(day: Day, now: number): string {
+  // Players further east may be walking already, while the viewer's steps still belong to the day before.
+  const toStart = localMidnight(day.date) - now;
+  if (toStart > 0) return `Day ${day.dayIndex} begins for you in ${formatDuration(toStart)}`;
   const toWalk = walkingEnds(day) - now;
   const toSync = Date.parse(day.closesAt) - now;
   if (toWalk > 0) return `${formatDuration(toWalk)} left to walk`;

@@ -75,6 +75,8 @@ export function ChampionScreen({ recapOffer, footer }: ChampionScreenProps): Rea
           unit={item}
           position={item.rank}
           viewerMembershipId={seat?.member.id}
+          // Every team's members would bury the places under a hundred rows; the Board lists them.
+          brief={board.league.mode === "team" && item.rank > 1 && item.id !== seat?.unit.id}
           {...edgesAt(index, board.units.length)}
         />
       )}

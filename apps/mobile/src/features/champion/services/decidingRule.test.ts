@@ -9,7 +9,7 @@ test.each<[Record<string, number[]>, string]>([
   ],
   [
     { Ana: [9000, 9000, 9000], Ben: [8000, 8000, 8000], Cy: [7000, 7000, 7000] },
-    "3 players reached day 3. Ana won on total steps, 27,000 to 24,000.",
+    "3 players survived day 3. Ana won on total steps, 27,000 to 24,000.",
   ],
   [
     { Ben: [46_000, 4000], Ana: [25_100, 4900] },

@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { G } from "react-native-svg";
 import type { Camera } from "../hooks/useCamera";
+import type { Shot } from "../services/camera";
 import { layer } from "./layer";
 
 const AnimatedGroup = Animated.createAnimatedComponent(G);
@@ -18,26 +19,33 @@ const MAX_STRETCH = 2.5;
 /** While zooming out, the land is drawn this much smaller than needed, so that it goes on covering the panel. */
 const ZOOM_AHEAD = 2;
 
+interface LandProps {
+  camera: Camera;
+  /** Where the camera starts, so that the first frame is whole. */
+  opening: Shot;
+  children: ReactNode;
+}
+
 /**
  * A phone draws an SVG into a bitmap of its size, so one as large as the zoomed mountain would not fit in
  * memory, and redrawing a small one on every frame is slow. This canvas is a little larger than the
  * panel. It slides and stretches with the camera, and is redrawn only when it no longer covers the
  * panel or a zoom has ended.
  */
-export function Land({ camera, children }: { camera: Camera; children: ReactNode }): ReactElement {
+export function Land({ camera, opening, children }: LandProps): ReactElement {
   const { frame, view, zooming } = camera;
   const [width, height] = [Math.round(frame.width * OVERSCAN), Math.round(frame.height * OVERSCAN)];
-  const drawn = useSharedValue({ x: 0, y: 0, scale: frame.minScale });
+  const drawn = useSharedValue(opening);
 
   useAnimatedReaction(
     () => ({ now: view.get(), settled: !zooming.get() }),
-    ({ now, settled }) => {
+    ({ now, settled }, previous) => {
       const stretch = now.scale / drawn.get().scale;
       const covers =
         2 * Math.abs(now.x - drawn.get().x) * now.scale <= width * stretch - frame.width &&
         2 * Math.abs(now.y - drawn.get().y) * now.scale <= height * stretch - frame.height;
       if (!covers && !settled) drawn.set({ ...now, scale: now.scale / ZOOM_AHEAD });
-      else if (!covers || stretch > MAX_STRETCH || (settled && stretch !== 1)) drawn.set(now);
+      else if (!previous || !covers || stretch > MAX_STRETCH || (settled && stretch !== 1)) drawn.set(now);
     },
   );
 

@@ -82,7 +82,7 @@ export function Scene({ climb, frame, onOpenPlayer }: SceneProps): ReactElement 
       <View ref={panel} testID="mountain" collapsable={false} className="absolute inset-0 overflow-hidden">
         <View accessible role="img" aria-label={describeClimb(climb)} style={StyleSheet.absoluteFill}>
           <Sky width={frame.width} height={frame.height} />
-          <Land camera={camera}>
+          <Land camera={camera} opening={opening}>
             <Terrain />
             <Trail days={climb.days} daysDone={climb.daysDone} today={climb.today} />
           </Land>

@@ -22,7 +22,11 @@ export function statusLine(
   if (!report) return { tone: "info", title: "Checking your steps", detail: lastSync };
 
   const state = accessState(report);
-  if (state === "unsupported") return { tone: "info", title: ACCESS_HELP[state].title, detail: lastSync };
+  if (state === "unsupported") {
+    // A browser hears only of syncs for open days, so it can't tell that there were none before.
+    const detail = syncedAt ? lastSync : "Open the phone app to sync them";
+    return { tone: "info", title: ACCESS_HELP[state].title, detail };
+  }
   if (state && (state === "noSteps" || !canRead(state))) {
     return {
       tone: "danger",
