@@ -21,6 +21,8 @@ export function LeagueTabs({ boardRoute = "board" }: { boardRoute?: string }): R
     <Tabs
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, which larger labels would spill out of.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, borderTopWidth: 1 },
         tabBarLabelStyle: { fontSize: typeScale.xs[0], lineHeight: typeScale.xs[1], fontWeight: "600" },

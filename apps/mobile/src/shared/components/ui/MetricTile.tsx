@@ -29,7 +29,11 @@ export function MetricTile({ icon, label, value, caption, progress, color }: Met
           {label}
         </Text>
       </View>
-      <Text variant={value.length > LONGEST_LARGE_VALUE ? "title" : "display"} tabular>
+      <Text
+        variant={value.length > LONGEST_LARGE_VALUE ? "title" : "display"}
+        tabular
+        maxFontSizeMultiplier={1.2}
+      >
         {value}
       </Text>
       {progress !== undefined && <ProgressBar value={progress} color={color} />}

@@ -31,7 +31,13 @@ export function Segmented<Value extends string | number>({
             className={`min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-lg px-1 active:opacity-70 ${selected ? "bg-brand" : "bg-transparent"}`}
           >
             {option.icon && <Icon name={option.icon} size={14} color={color} />}
-            <Text variant="small" weight="semibold" color={color} className="shrink text-center">
+            <Text
+              variant="small"
+              weight="semibold"
+              color={color}
+              maxFontSizeMultiplier={1.3}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
           </Pressable>
