@@ -23,7 +23,7 @@ export function ProfileEditor(): ReactElement | null {
           subtitle="Change your name"
           onPress={() => setRenaming(true)}
         />
-        <ListRow icon="mail-outline" title={user.email} subtitle="Only you see your e-mail" />
+        <ListRow icon="mail-outline" title="E-mail, seen only by you" subtitle={user.email} />
       </RowGroup>
       {renaming && <NameSheet name={user.displayName} onClose={() => setRenaming(false)} />}
     </View>

@@ -9,6 +9,8 @@ export function Photo({ uri }: { uri: string }): ReactElement {
       loading="lazy"
       decoding="async"
       src={uri}
+      // The browser would draw its broken-picture mark over the initials.
+      onError={({ currentTarget }) => void (currentTarget.style.display = "none")}
       className="absolute inset-0 h-full w-full object-cover"
     />
   );

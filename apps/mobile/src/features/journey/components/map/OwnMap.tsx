@@ -1,9 +1,10 @@
 import { sheetFor } from "@step-league/core";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useRef, type ReactElement } from "react";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Button } from "@/shared/components/ui/Button";
+import { colors } from "@/shared/theme/tokens";
 import { fetchSheet } from "../../api/map.api";
 import { useMapCamera } from "../../hooks/useMapCamera";
 import { useWheel } from "../../hooks/useWheel";
@@ -42,6 +43,11 @@ export function OwnMap({ frame, size, onTap, ...route }: SizedMapProps): ReactEl
           />
         </View>
       </GestureDetector>
+      {sheet.isPending && (
+        <View className="absolute inset-0 items-center justify-center" style={{ pointerEvents: "none" }}>
+          <ActivityIndicator aria-label="Loading the map" color={colors.brand} />
+        </View>
+      )}
       <ZoomButtons onZoom={(factor) => zoom(factor, MIDDLE)} />
       {sheet.isError && (
         <Button
