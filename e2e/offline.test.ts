@@ -92,3 +92,14 @@ test("in a browser, the status leads to a page that says where steps come from",
   await see(page, /sign in to the app on your iPhone or Android phone/);
   expect(await seriousAccessProblems(page)).toEqual([]);
 });
+
+test("a page first opened offline says so, and the app returns with the connection", async () => {
+  const { open, ana } = await runningLeague();
+  const page = await open("/", { as: ana, reducedMotion: "reduce" });
+  await see(page, "Office Climb");
+  await page.context().setOffline(true);
+  await page.getByRole("button", { name: /Plan/ }).click();
+  await see(page, "That page didn't download");
+  await page.context().setOffline(false);
+  await see(page, "Office Climb");
+});

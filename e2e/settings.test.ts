@@ -95,7 +95,7 @@ test("a screen whose code fails to load offers a retry, which brings it back", a
   const page = await open("/sign-in");
   await page.route("**/privacy-*.js", (route) => route.abort(), { times: 1 });
   await page.goto("/privacy");
-  await see(page, "Something went wrong");
+  await see(page, "That page didn't download");
   await press(page, "Try again");
   await see(page, "What is stored, and who sees it");
 });
