@@ -86,6 +86,7 @@ export function usePlanner(date: string, stored: WalkPlan | null, checking: bool
   const onCalendarOpened = useEffectEvent(() => void (job.isPending || finish()));
   useEffect(() => {
     if (access === "granted" && !checking) onCalendarOpened();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
   }, [access, checking]);
 
   return {
