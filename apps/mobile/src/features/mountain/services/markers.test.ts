@@ -61,9 +61,9 @@ function sceneOf(board, panel) {
   };
 }
 
-const always = (check) =>
+const always = (check, numRuns = 40) =>
   fc.assert(fc.property(scenes, check), {
-    numRuns: process.env.SOAK ? 1500 : 40,
+    numRuns: process.env.SOAK ? 1500 : numRuns,
     seed: 4,
     endOnFailure: true,
   });
@@ -102,7 +102,8 @@ test("it opens with the viewer's own face wholly in view", () => {
     const { x, y } = toPanel(frame, shot, own.at);
     expect(Math.min(x, frame.width - x)).toBeGreaterThan(own.width / 2 - 1);
     expect(Math.min(y, frame.height - y)).toBeGreaterThan(own.height / 2 - 1);
-  });
+    // Enough runs to reach ten teams of ten on the smallest panel.
+  }, 200);
 });
 
 test("a crowd of 100 on one spot is a count that opens step by step", () => {

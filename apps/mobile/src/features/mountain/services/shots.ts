@@ -1,4 +1,4 @@
-import { levelAt, withinBounds, type Frame, type Shot } from "./camera";
+import { levelAt, toPanel, withinBounds, type Frame, type Shot } from "./camera";
 import type { Party } from "./climb";
 import { FLAG_HEIGHT, partiesOf, type Marker } from "./markers";
 import { trailAt } from "./trail";
@@ -46,7 +46,24 @@ export function openingShot(frame: Frame, markers: Marker[]): Shot {
     },
     closer ? ABOVE_FLAG + height / 2 / scale : WORLD.bottom - height / 2 / scale,
   );
-  return withinBounds(frame, { x: own[0]?.x ?? SUMMIT.x, y, scale });
+  const shot = withinBounds(frame, { x: own[0]?.x ?? SUMMIT.x, y, scale });
+  if (showsViewerWhole(frame, markers, shot)) return shot;
+  // A crowded small panel can stand the viewer's team beyond the camera's reach. Closer in there is room.
+  const closerShots = frame.levels.map((level) => viewerShot(frame, markers, level));
+  return closerShots.find((each) => showsViewerWhole(frame, markers, each)) ?? shot;
+}
+
+function showsViewerWhole(frame: Frame, markers: Marker[], shot: Shot): boolean {
+  return shownAt(frame, markers, shot.scale)
+    .filter(isViewer)
+    .every((viewer) => {
+      const { x, y } = toPanel(frame, shot, viewer);
+      // A point of slack, for a face that the camera has put right at the edge.
+      return (
+        Math.min(x, frame.width - x) > viewer.width / 2 - 1 &&
+        Math.min(y, frame.height - y) > viewer.height / 2 - 1
+      );
+    });
 }
 
 /** Centred on the viewer, and never from so far that they are one dot among many. */
